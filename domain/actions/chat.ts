@@ -1,0 +1,16 @@
+import * as v from 'valibot';
+import { id, text } from '../fields';
+import { TRADERS } from '../roles';
+import { action } from './define';
+
+export type ChatRefusal = never;
+
+export const MESSAGE_MAX = 2000;
+
+export const chatActions = {
+  sendMessage: action({
+    roles: TRADERS,
+    rate: 'message',
+    input: v.strictObject({ bidId: id, messageId: id, text: text(1, MESSAGE_MAX) }),
+  }),
+};

@@ -1,0 +1,24 @@
+import * as v from 'valibot';
+import { id, listOf, price } from '../fields';
+import { ORGANIZERS } from '../roles';
+import { seenRevision } from './bids';
+import { action } from './define';
+import { EVENT_LIMITS } from './events';
+
+export type OfferRefusal = 'bid_revised' | 'bid_outdated' | 'provider_gone';
+
+const roles = ORGANIZERS;
+const seenOffer = { bidId: id, revision: seenRevision };
+
+export const offerActions = {
+  /** Books one offer or a whole lineup: all of them, or none. */
+  acceptBids: action({
+    roles,
+    input: v.strictObject({
+      eventId: id,
+      bids: v.pipe(listOf(v.strictObject(seenOffer), EVENT_LIMITS.needs), v.minLength(1)),
+    }),
+  }),
+  declineBid: action({ roles, input: v.strictObject({ bidId: id }) }),
+  proposePrice: action({ roles, rate: 'bid', input: v.strictObject({ ...seenOffer, price }) }),
+};

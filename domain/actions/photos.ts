@@ -1,0 +1,3 @@
+export type PhotoRefusal = never;
+
+export const photoActions = {};

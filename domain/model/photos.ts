@@ -1,0 +1,22 @@
+/** `albums/{id}` */
+export interface Album {
+  id: string;
+  ownerId: string;
+  title: string;
+  createdAt: number;
+}
+
+/** `photos/{id}`. A photo with no album is in the gallery. */
+export interface Photo {
+  id: string;
+  ownerId: string;
+  albumId: string | null;
+  url: string;
+  thumbnailUrl: string;
+  createdAt: number;
+}
+
+export interface PhotoCollections {
+  albums: Album;
+  photos: Photo;
+}

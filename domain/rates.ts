@@ -1,0 +1,14 @@
+import { DAY, HOUR, MINUTE } from './time';
+
+/** How often one account may do a costly thing: `limit` times in each `window`. */
+export const RATES = {
+  publish: { limit: 30, window: HOUR },
+  edit: { limit: 60, window: HOUR },
+  bid: { limit: 200, window: HOUR },
+  message: { limit: 60, window: MINUTE },
+  upload: { limit: 200, window: HOUR },
+  code: { limit: 5, window: HOUR },
+  serviceArea: { limit: 20, window: DAY },
+  report: { limit: 30, window: DAY },
+};
+export type RateName = keyof typeof RATES;
