@@ -1,0 +1,99 @@
+import {
+  GrpcStatus,
+  type DocumentReference,
+  type PartialWithFieldValue,
+  type Query,
+  type Transaction,
+} from 'firebase-admin/firestore';
+import { Refused } from '../../../domain/refusals';
+import type { Backend } from './backend';
+import type { Database } from './database';
+
+/** Somewhere to put new documents: a commit, or a batch of a fan-out. */
+export interface Writer {
+  readonly db: Database;
+  readonly now: number;
+  set<Doc>(ref: DocumentReference<Doc>, data: Doc): void;
+}
+
+/** One transaction. Writes wait until the work is done, so reads and writes can come in any order. */
+export class Commit implements Writer {
+  private readonly writes: (() => void)[] = [];
+  private readonly finishers: (() => void)[] = [];
+
+  constructor(
+    readonly db: Database,
+    readonly now: number,
+    private readonly transaction: Transaction,
+  ) {}
+
+  async get<Doc>(ref: DocumentReference<Doc>): Promise<Doc | undefined> {
+    return (await this.transaction.get(ref)).data();
+  }
+
+  /** Reads a document that has to exist. */
+  async find<Doc>(ref: DocumentReference<Doc>): Promise<Doc> {
+    const found = await this.get(ref);
+    if (!found) throw new Refused('not_found');
+    return found;
+  }
+
+  /** Reads several documents in one round trip. */
+  async getAll<Docs extends unknown[]>(
+    ...refs: { [Index in keyof Docs]: DocumentReference<Docs[Index]> }
+  ) {
+    const snapshots = refs.length === 0 ? [] : await this.transaction.getAll(...refs);
+    return snapshots.map(snapshot => snapshot.data()) as {
+      [Index in keyof Docs]: Docs[Index] | undefined;
+    };
+  }
+
+  async query<Doc>(query: Query<Doc>): Promise<Doc[]> {
+    return (await this.transaction.get(query)).docs.map(snapshot => snapshot.data());
+  }
+
+  set<Doc>(ref: DocumentReference<Doc>, data: NoInfer<Doc>): void {
+    this.writes.push(() => this.transaction.set(ref, data));
+  }
+
+  update<Doc>(ref: DocumentReference<Doc>, fields: NoInfer<PartialWithFieldValue<Doc>>): void {
+    this.writes.push(() => this.transaction.update(ref as DocumentReference, fields as object));
+  }
+
+  delete<Doc>(ref: DocumentReference<Doc>): void {
+    this.writes.push(() => this.transaction.delete(ref));
+  }
+
+  /** Runs after the work and before the writes are sent. It may add writes. */
+  beforeSave(finish: () => void): void {
+    this.finishers.push(finish);
+  }
+
+  save(): void {
+    this.finishers.forEach(finish => finish());
+    this.writes.forEach(write => write());
+  }
+}
+
+/** Runs `work` in a transaction. Firestore may run it again, so it must call nothing outside. */
+export function transact<Result>(
+  { db, clock }: Backend,
+  work: (commit: Commit) => Promise<Result>,
+): Promise<Result> {
+  return db.firestore.runTransaction(async transaction => {
+    const commit = new Commit(db, clock(), transaction);
+    const result = await work(commit);
+    commit.save();
+    return result;
+  });
+}
+
+export const statusOf = (error: unknown) => (error as { code?: GrpcStatus } | null)?.code;
+
+/** Whether a write failed only because another one came first. */
+export function isConflict(error: unknown): boolean {
+  const { ABORTED, ALREADY_EXISTS, FAILED_PRECONDITION, NOT_FOUND } = GrpcStatus;
+  return [ABORTED, ALREADY_EXISTS, FAILED_PRECONDITION, NOT_FOUND].some(
+    status => status === statusOf(error),
+  );
+}

@@ -1,0 +1,24 @@
+import { RATES, type RateName } from '../../../domain/rates';
+import { Refused } from '../../../domain/refusals';
+import { MINUTE } from '../../../domain/time';
+import type { CallerCommit } from './handlers';
+
+interface Usage {
+  count: number;
+  windowEndsAt: number;
+}
+
+/** Counts one use against the caller's rate, or refuses with the minutes left to wait. */
+export async function spend(commit: CallerCommit, name: RateName): Promise<void> {
+  const ref = commit.db.at<Usage>('usage').doc(`${commit.user.id}_${name}`);
+  const stored = await commit.get(ref);
+  const usage =
+    stored && commit.now < stored.windowEndsAt
+      ? stored
+      : { count: 0, windowEndsAt: commit.now + RATES[name].window };
+  if (usage.count >= RATES[name].limit) {
+    const count = Math.ceil((usage.windowEndsAt - commit.now) / MINUTE);
+    throw new Refused('rate_limited', { values: { count } });
+  }
+  commit.set(ref, { ...usage, count: usage.count + 1 });
+}

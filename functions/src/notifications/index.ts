@@ -1,0 +1,6 @@
+import type { Area } from '../core/handlers';
+
+export const notifications = {
+  actions: {},
+  jobs: {},
+} satisfies Area;

@@ -1,0 +1,7 @@
+import type { Area } from '../core/handlers';
+import { acceptBids } from './acceptBids';
+
+export const offers = {
+  actions: { acceptBids },
+  jobs: {},
+} satisfies Area;

@@ -1,0 +1,6 @@
+import type { Area } from '../core/handlers';
+
+export const places = {
+  actions: {},
+  jobs: {},
+} satisfies Area;
