@@ -1,0 +1,26 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Action } from '../hooks/useAction';
+import { isPassing } from '../services/api/failures';
+import { Button } from './Button';
+import { RefusalNotice } from './Notice';
+
+type Props = Omit<ComponentProps<typeof Button>, 'onPress' | 'busy'> & { action: Action };
+
+/** A button for something that the server does. It shows the wait and any refusal, and turns into the retry. */
+export function ActionButton({ action: { run, busy, refusal }, label, ...button }: Props) {
+  const { t } = useTranslation();
+  const retries = refusal && (isPassing(refusal) || refusal.code === 'unexpected');
+  return (
+    <>
+      <RefusalNotice refusal={refusal} />
+      <Button
+        needsConnection
+        {...button}
+        label={retries ? t('common.retry') : label}
+        busy={busy}
+        onPress={run}
+      />
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { Pressable, View, type ViewProps } from 'react-native';
+import { themedStyles } from '../theme/scheme';
+import { PRESSED, RADIUS, SPACE, TOUCH_TARGET } from '../theme/tokens';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+interface CardProps extends ViewProps {
+  title?: string;
+  /** Sits at the end of the title's line. */
+  aside?: ReactNode;
+}
+
+export function Card({ title, aside, children, style, ...props }: CardProps) {
+  return (
+    <View {...props} style={[useStyles().card, style]}>
+      {title !== undefined && (
+        <Row spread wrap>
+          <Text role="heading" aria-level={2} size="heading">
+            {title}
+          </Text>
+          {aside}
+        </Row>
+      )}
+      {children}
+    </View>
+  );
+}
+
+interface ListCardProps {
+  title: string;
+  subtitle?: string;
+  /** An avatar or an icon disc. */
+  leading?: ReactNode;
+  /** A pill or a count. */
+  trailing?: ReactNode;
+  onPress(): void;
+  children?: ReactNode;
+}
+
+/**
+ * A row of a list. All of it can be tapped, but only its head is announced as a button, so that
+ * screen readers still reach the controls inside it.
+ */
+export function ListCard({ title, subtitle, leading, trailing, onPress, children }: ListCardProps) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="article"
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      style={({ pressed }) => [styles.card, styles.row, pressed && PRESSED]}
+    >
+      <Pressable
+        role="button"
+        onPress={onPress}
+        style={({ pressed }) => [styles.head, pressed && PRESSED]}
+      >
+        {leading}
+        <View style={styles.titles}>
+          <Text weight="semibold" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text size="small" colour="quiet" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
+      </Pressable>
+      {children}
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  card: {
+    backgroundColor: palette.card,
+    borderRadius: RADIUS.card,
+    padding: SPACE.l,
+    gap: SPACE.m,
+    boxShadow: `0 1px 3px ${palette.shadow}`,
+  },
+  row: { gap: SPACE.s },
+  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m, minHeight: TOUCH_TARGET },
+  titles: { flex: 1, gap: 2 },
+}));

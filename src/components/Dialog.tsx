@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useAction } from '../hooks/useAction';
+import { themedStyles } from '../theme/scheme';
+import type { IconName } from '../theme/symbols';
+import { RADIUS, SPACE } from '../theme/tokens';
+import { Button } from './Button';
+import { IconDisc } from './Icon';
+import { Column } from './Layout';
+import { RefusalNotice } from './Notice';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  /** What will happen, with any amounts. */
+  consequence: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  worksOffline?: boolean;
+  /** The dialog closes when this succeeds, and shows the reason when it fails. */
+  onConfirm(): unknown;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+/** Asks before something that matters. Open while it is mounted. */
+export function Dialog({
+  icon,
+  title,
+  consequence,
+  destructive,
+  onClose,
+  children,
+  ...props
+}: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const confirm = useAction(async () => {
+    await props.onConfirm();
+    onClose();
+  });
+  const dismiss = () => confirm.busy || onClose();
+  return (
+    <Overlay label={title} position="center" onClose={dismiss}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.dialog}
+        contentContainerStyle={styles.content}
+      >
+        <Column centred>
+          <IconDisc name={icon} size={64} tone={destructive ? 'error' : 'primary'} />
+          <Text role="heading" aria-level={2} size="lead" centred>
+            {title}
+          </Text>
+          <Text colour="quiet" centred>
+            {consequence}
+          </Text>
+        </Column>
+        {children}
+        <RefusalNotice refusal={confirm.refusal} />
+        <Column>
+          <Button
+            label={props.confirmLabel}
+            destructive={destructive}
+            needsConnection={!props.worksOffline}
+            busy={confirm.busy}
+            onPress={confirm.run}
+          />
+          <Button
+            kind="outlined"
+            label={props.cancelLabel ?? t('common.notNow')}
+            onPress={dismiss}
+          />
+        </Column>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  dialog: {
+    flexGrow: 0,
+    alignSelf: 'center',
+    width: '90%',
+    maxWidth: 400,
+    marginBottom: SPACE.xl,
+    borderRadius: RADIUS.dialog,
+    backgroundColor: palette.card,
+  },
+  content: { padding: SPACE.xl, gap: SPACE.l },
+}));

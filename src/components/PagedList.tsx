@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import type { Paged } from '../hooks/usePaged';
+import { usePalette } from '../theme/scheme';
+import { SPACE } from '../theme/tokens';
+import { Column } from './Layout';
+import { StaleNotice, Waiting } from './Waiting';
+
+interface Props<Row> {
+  list: Paged<Row>;
+  renderRow(row: Row): ReactElement;
+  /** What stands in an empty list. */
+  blank: ReactElement;
+  header?: ReactNode;
+}
+
+/** A list of cards with its loading, empty, failed and offline states. Put it in a fixed `Screen`. */
+export function PagedList<Row extends { id: string }>({
+  list,
+  renderRow,
+  blank,
+  header,
+}: Props<Row>) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const stale = list.data && list.refusal && list.refusal.code !== 'offline';
+  return (
+    <FlatList
+      tabIndex={0}
+      data={list.data}
+      renderItem={({ item }) => renderRow(item)}
+      onEndReached={list.loadMore}
+      initialNumToRender={6}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        header || stale ? (
+          <Column gap="m">
+            {stale && <StaleNotice live={list} />}
+            {header}
+          </Column>
+        ) : null
+      }
+      ListEmptyComponent={list.data ? blank : <Waiting live={list} />}
+      ListFooterComponent={
+        list.hasMore && !list.refusal ? (
+          <ActivityIndicator aria-label={t('common.loading')} color={palette.primary} />
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, padding: SPACE.l, gap: SPACE.m } });

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { usePalette } from '../theme/scheme';
+import { STATUS_TONES, type Status } from '../theme/symbols';
+import { RADIUS, SPACE, tintOf, type Tone } from '../theme/tokens';
+import { Text } from './Text';
+
+/** Coloured text on its own tint. It keeps its contrast on a card only. Put it in a row. */
+export function Pill({ label, tone }: { label: string; tone: Tone }) {
+  const backgroundColor = tintOf(usePalette()[tone]);
+  return (
+    <Text size="caption" weight="semibold" colour={tone} style={[styles.pill, { backgroundColor }]}>
+      {label}
+    </Text>
+  );
+}
+
+export function StatusPill({ status }: { status: Status }) {
+  const { t } = useTranslation();
+  return <Pill label={t(`common.statuses.${status}`)} tone={STATUS_TONES[status]} />;
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    paddingHorizontal: SPACE.m,
+    paddingVertical: 6,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import type { ListSource } from '../services/api/sources';
+import { useLive, type Live } from './useLive';
+
+export const PAGE_SIZE = 20;
+
+export interface Paged<Row> extends Live<Row[]> {
+  hasMore: boolean;
+  loadMore(): void;
+}
+
+/**
+ * A live list that grows as it is scrolled. Its one window doubles each time, so rows never repeat
+ * or go missing between pages, and all windows together read at most twice the last.
+ */
+export function usePaged<Row>(list: ListSource<Row>, pageSize = PAGE_SIZE): Paged<Row> {
+  const [grown, setGrown] = useState<{ key: string; size: number; shown: Row[] }>();
+  const { size = pageSize, shown } = grown?.key === list.key ? grown : {};
+  const live = useLive(list.first(size));
+  const { data } = live;
+  return {
+    ...live,
+    data: data ?? shown,
+    hasMore: data ? data.length >= size : shown !== undefined,
+    loadMore() {
+      if (data && data.length >= size) setGrown({ key: list.key, size: size * 2, shown: data });
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/Icon';
+import { useMe } from '../hooks/useMe';
+import { useUnread } from '../hooks/useUnread';
+import type { TextKey } from '../i18n';
+import { usePalette } from '../theme/scheme';
+import type { IconName } from '../theme/symbols';
+import { FONTS, SPACE, TYPE } from '../theme/tokens';
+import { tabsFor } from './access';
+import { Bell } from './Bell';
+import type { TabName } from './params';
+import { ROUTES } from './routes';
+
+const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
+const BAR_HEIGHT = 58;
+
+type Look = [label: TextKey, focused: IconName, resting: IconName];
+const HOME: Look = ['common.tabs.home', 'home', 'home-outline'];
+const LOOKS: Partial<Record<TabName, Look>> = {
+  Requests: ['common.tabs.requests', 'inbox', 'inbox-outline'],
+  Interested: ['common.tabs.interested', 'heart', 'heart-outline'],
+  Bookings: ['common.tabs.bookings', 'calendar-check', 'calendar-check-outline'],
+  Messages: ['common.tabs.messages', 'message-text', 'message-text-outline'],
+  MyProfile: ['common.tabs.profile', 'account-circle', 'account-circle-outline'],
+};
+
+export function RoleTabs() {
+  const { t } = useTranslation();
+  const { role } = useMe();
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const unread = useUnread();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerTitleAlign: 'left',
+        headerTitleStyle: TYPE.title,
+        headerRight: () => <Bell unread={unread.notifications} />,
+        headerRightContainerStyle: { paddingRight: SPACE.s },
+        tabBarInactiveTintColor: palette.quiet,
+        tabBarHideOnKeyboard: true,
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarLabelStyle: {
+          fontSize: 11,
+          lineHeight: 16,
+          fontFamily: FONTS.medium,
+          marginHorizontal: -SPACE.xs,
+          maxWidth: '120%',
+        },
+        tabBarBadgeStyle: { color: palette.onFill, fontFamily: FONTS.semibold, fontSize: 11 },
+      }}
+    >
+      {tabsFor(role).map((name, index) => {
+        const [label, focusedIcon, restingIcon] = (index > 0 && LOOKS[name]) || HOME;
+        const route = ROUTES[name] ?? ROUTES.Welcome;
+        return (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            getComponent={route.screen}
+            options={{
+              title: t(route.title),
+              tabBarLabel: t(label),
+              tabBarBadge: name === 'Messages' ? unread.threads : undefined,
+              tabBarIcon: ({ focused }) => (
+                <Icon
+                  name={focused ? focusedIcon : restingIcon}
+                  size={24}
+                  colour={focused ? 'primary' : 'quiet'}
+                />
+              ),
+            }}
+          />
+        );
+      })}
+    </Tabs.Navigator>
+  );
+}

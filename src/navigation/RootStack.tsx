@@ -1,0 +1,73 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../components/Screen';
+import { Waiting } from '../components/Waiting';
+import { useLive } from '../hooks/useLive';
+import { MeContext } from '../hooks/useMe';
+import { userById } from '../services/api/users';
+import { useSession } from '../store/session';
+import { useSignUpForm } from '../store/signUpForm';
+import { navigationTheme } from '../theme/navigationTheme';
+import { useScheme } from '../theme/scheme';
+import { FONTS, TYPE } from '../theme/tokens';
+import { screensFor, stageOf } from './access';
+import { linking } from './linking';
+import type { ScreenName, StackParams } from './params';
+import { RoleTabs } from './RoleTabs';
+import { ROUTES } from './routes';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function RootStack() {
+  const { t } = useTranslation();
+  const scheme = useScheme();
+  const theme = useMemo(() => navigationTheme(scheme), [scheme]);
+  const accountId = useSession(state => state.accountId);
+  const signingUp = useSignUpForm(state => state.open);
+  const account = useLive(accountId ? userById(accountId) : null);
+
+  // The sign-up form stays up between creating the sign-in and writing the account.
+  if (accountId && account.data === undefined && !signingUp)
+    return (
+      <Screen>
+        <Waiting live={account} />
+      </Screen>
+    );
+
+  const me = account.data ?? null;
+  const stage = stageOf(me);
+  const screens: ScreenName[] = accountId && !me ? ['SignUp'] : screensFor(me);
+  return (
+    <MeContext value={me}>
+      <NavigationContainer theme={theme} linking={linking}>
+        <Stack.Navigator
+          screenOptions={{
+            headerBackButtonDisplayMode: 'minimal',
+            headerTitleStyle: { fontFamily: FONTS.semibold, fontSize: TYPE.heading.fontSize },
+          }}
+        >
+          {stage === 'member' && (
+            <Stack.Screen
+              name="Tabs"
+              component={RoleTabs}
+              options={{ headerShown: false, title: t('common.appName') }}
+            />
+          )}
+          {screens
+            .filter(name => name in ROUTES)
+            .map(name => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                navigationKey={stage}
+                getComponent={ROUTES[name].screen as () => ComponentType}
+                options={{ title: t(ROUTES[name].title), headerShown: name !== 'Welcome' }}
+              />
+            ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </MeContext>
+  );
+}

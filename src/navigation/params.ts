@@ -1,0 +1,68 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { EventPlan } from '../../domain/actions/events';
+import type { TextKey } from '../i18n';
+
+export type TabName =
+  'MyEvents' | 'Requests' | 'Parties' | 'Interested' | 'Bookings' | 'Messages' | 'MyProfile';
+
+export type StackParams = {
+  Welcome: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+  ForgotPassword: { email: string };
+  ProfileSetup: undefined;
+  AccountClosed: undefined;
+  Tabs: NavigatorScreenParams<Record<TabName, undefined>> | undefined;
+
+  /** `prefill` is laid over the event or a blank form, and its needs are added to any that exist. */
+  EventEditor: { eventId?: string; prefill?: Partial<EventPlan> } | undefined;
+  EventDetail: { eventId: string };
+  LocationPicker: undefined;
+  Offers: { needId: string };
+  SideBySide: { needId: string; bidIds: string[] };
+  Lineup: { eventId: string };
+  RequestDetail: { needId: string };
+  Calendar: undefined;
+  BidTemplates: undefined;
+  EngagementDetail: { engagementId: string };
+  Payment: { engagementId: string };
+  EventMoney: { eventId: string };
+  Earnings: undefined;
+  Chat: { bidId: string };
+  Notifications: undefined;
+  Party: { eventId: string };
+  Profile: { userId: string };
+  EditProfile: undefined;
+  Settings: undefined;
+  ChangePassword: undefined;
+  VerifyPhone: undefined;
+  BlockedPeople: undefined;
+  DeleteAccount: undefined;
+  About: undefined;
+  Assistant: undefined;
+};
+
+export type ScreenName = Exclude<keyof StackParams, 'Tabs'>;
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<StackParams, Name>;
+
+interface Route<Props> {
+  title: TextKey;
+  /** A function, so that Metro's inline requires load the screen on first use. */
+  screen(): ComponentType<Props>;
+}
+
+export type RouteTable = { [Name in ScreenName]: Route<ScreenProps<Name>> } & Record<
+  TabName,
+  Route<object>
+>;
+export type AreaRoutes = Partial<RouteTable>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types here.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

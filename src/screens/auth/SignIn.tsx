@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import { currentPassword, email } from '../../../domain/credentials';
+import { ActionButton } from '../../components/ActionButton';
+import { Card } from '../../components/Card';
+import { EmailField, PasswordField } from '../../components/form/TextField';
+import { Column } from '../../components/Layout';
+import { Pennants } from '../../components/Pennants';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useSchemaForm, useSubmit } from '../../hooks/useSchemaForm';
+import { signIn } from '../../services/api/auth';
+
+const schema = () => v.object({ email, password: currentPassword });
+
+export function SignIn() {
+  const { t } = useTranslation();
+  const form = useSchemaForm({ schema, initial: { email: '', password: '' } });
+  const submit = useSubmit(form, signIn);
+  return (
+    <Screen footer={<ActionButton label={t('auth.signIn')} action={submit} />}>
+      <Column centred>
+        <Pennants width={140} />
+        <Text colour="quiet" centred>
+          {t('auth.promise')}
+        </Text>
+      </Column>
+      <Card>
+        <EmailField control={form.control} name="email" label={t('auth.email')} />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={t('auth.password')}
+          autoComplete="current-password"
+          onSubmitEditing={() => submit.run()}
+        />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconDisc } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { Pennants } from '../../components/Pennants';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import type { ScreenProps } from '../../navigation/params';
+import { SPACE } from '../../theme/tokens';
+
+const STEPS = [
+  { step: 'post', icon: 'calendar-star', tone: 'primary' },
+  { step: 'compare', icon: 'scale-balance', tone: 'secondary' },
+  { step: 'book', icon: 'check-decagram-outline', tone: 'warning' },
+] as const;
+
+export function Welcome({ navigation }: ScreenProps<'Welcome'>) {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      footer={
+        <>
+          <Button label={t('auth.createAccount')} onPress={() => navigation.navigate('SignUp')} />
+          <Button
+            kind="outlined"
+            label={t('auth.signIn')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </>
+      }
+    >
+      <Column centred gap="m" style={styles.hero}>
+        <Pennants width={240} />
+        <Text role="heading" size="display">
+          {t('common.appName')}
+        </Text>
+        <Text size="heading" weight="regular" colour="quiet" centred>
+          {t('auth.promise')}
+        </Text>
+      </Column>
+      <Card>
+        {STEPS.map(({ step, icon, tone }) => (
+          <Row key={step} gap="m">
+            <IconDisc name={icon} tone={tone} />
+            <Text size="small" weight="medium" fill>
+              {t(`auth.steps.${step}`)}
+            </Text>
+          </Row>
+        ))}
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.xl },
+});

@@ -1,0 +1,38 @@
+import { useEffect, useState } from 'react';
+import * as v from 'valibot';
+import { displayName } from '../../../domain/actions/accounts';
+import { email, newPassword } from '../../../domain/credentials';
+import { oneOf } from '../../../domain/fields';
+import { ROLES } from '../../../domain/roles';
+import { useSchemaForm, useSubmit } from '../../hooks/useSchemaForm';
+import { createSignIn } from '../../services/api/auth';
+import { signUp } from '../../services/api/users';
+import { usePreferences } from '../../store/preferences';
+import { useSession } from '../../store/session';
+import { useSignUpForm } from '../../store/signUpForm';
+
+/** Sign-up makes a sign-in, then an account. Interrupted between the two, it resumes at the second. */
+export function useSignUp() {
+  const signedIn = useSession(state => state.accountId !== null);
+  const [resuming] = useState(signedIn);
+  useEffect(() => {
+    useSignUpForm.setState({ open: true });
+    return () => useSignUpForm.setState({ open: false });
+  }, []);
+
+  const form = useSchemaForm({
+    initial: { displayName: '', email: '', password: '', role: '' },
+    schema: () =>
+      v.object({
+        displayName,
+        email: signedIn ? v.string() : email,
+        password: signedIn ? v.string() : newPassword,
+        role: oneOf(ROLES),
+      }),
+  });
+  const submit = useSubmit(form, async ({ displayName, role, ...credentials }) => {
+    if (!signedIn) await createSignIn(credentials);
+    await signUp({ displayName, role, language: usePreferences.getState().language });
+  });
+  return { control: form.control, submit, resuming: resuming && signedIn };
+}

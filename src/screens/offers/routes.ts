@@ -1,0 +1,3 @@
+import type { AreaRoutes } from '../../navigation/params';
+
+export const offersRoutes = {} satisfies AreaRoutes;

@@ -1,0 +1,3 @@
+import { documentIn } from './sources';
+
+export const bidById = (bidId: string) => documentIn('bids', bidId);

@@ -1,0 +1,3 @@
+import { documentIn } from './sources';
+
+export const engagementById = (engagementId: string) => documentIn('engagements', engagementId);

@@ -1,0 +1,11 @@
+import { listIn } from './sources';
+
+export const unreadNotifications = (userId: string) =>
+  listIn(
+    'notifications',
+    [
+      ['userId', '==', userId],
+      ['read', '==', false],
+    ],
+    ['createdAt', 'desc'],
+  );

@@ -1,0 +1,120 @@
+import {
+  collection,
+  doc,
+  getCountFromServer,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  where,
+  type OrderByDirection,
+  type Query,
+  type WhereFilterOp,
+} from 'firebase/firestore';
+import type { Collections } from '../../../domain/model/collections';
+import { connection } from './connection';
+
+/** Something that a screen can watch. Its key names it in the cache. */
+export interface Source<Data> {
+  key: string;
+  watch(onData: (data: Data) => void, onError: (error: unknown) => void): () => void;
+}
+
+export interface ListSource<Row> {
+  key: string;
+  /** The first rows, live. */
+  first(count: number): Source<Row[]>;
+  /** How many rows there are, counting no further than `COUNT_LIMIT`. */
+  count(): Promise<number>;
+}
+
+export type Filter = [field: string, operator: WhereFilterOp, value: unknown];
+type Order = [field: string, direction: OrderByDirection];
+
+export const COUNT_LIMIT = 100;
+
+// Offline, the SDK first reports its own empty memory. Only the server's answer may replace the
+// cache, and a change from one to the other is a metadata change.
+const WITH_METADATA = { includeMetadataChanges: true };
+
+/** A document, or null when it is gone. The rules hide whether a refused one exists. */
+export function documentAt<Doc>(path: string): Source<Doc | null> {
+  return {
+    key: path,
+    watch: (onData, onError) =>
+      onSnapshot(
+        doc(connection().firestore, path),
+        WITH_METADATA,
+        snapshot => {
+          if (snapshot.exists()) onData(snapshot.data() as Doc);
+          else if (!snapshot.metadata.fromCache) onData(null);
+        },
+        error => (error.code === 'permission-denied' ? onData(null) : onError(error)),
+      ),
+  };
+}
+
+export const documentIn = <Name extends keyof Collections>(name: Name, id: string) =>
+  documentAt<Collections[Name]>(`${name}/${id}`);
+
+export function listAt<Row>(path: string, filters: Filter[], ...orders: Order[]): ListSource<Row> {
+  const key = JSON.stringify([path, filters, orders]);
+  const upTo = (count: number) =>
+    query(
+      collection(connection().firestore, path),
+      ...filters.map(filter => where(...filter)),
+      ...orders.map(order => orderBy(...order)),
+      limit(count),
+    );
+  return {
+    key,
+    first: count => ({
+      key: `${key}:${count}`,
+      watch: (...listeners) => watchRows(upTo(count), ...listeners),
+    }),
+    count: async () => (await getCountFromServer(upTo(COUNT_LIMIT))).data().count,
+  };
+}
+
+export const listIn = <Name extends keyof Collections>(
+  name: Name,
+  filters: Filter[],
+  ...orders: Order[]
+) => listAt<Collections[Name]>(name, filters, ...orders);
+
+/** A source that is fetched once each time it is watched. */
+export function fetched<Data>(key: string, fetch: () => Promise<Data>): Source<Data> {
+  return {
+    key,
+    watch(onData, onError) {
+      let watching = true;
+      fetch().then(
+        data => watching && onData(data),
+        error => watching && onError(error),
+      );
+      return () => (watching = false);
+    },
+  };
+}
+
+/** Unchanged rows keep their identity, so memoised list items do not render again. */
+function watchRows<Row>(
+  rows: Query,
+  onData: (rows: Row[]) => void,
+  onError: (error: unknown) => void,
+) {
+  const known = new Map<string, Row>();
+  let answered = false;
+  return onSnapshot(
+    rows,
+    WITH_METADATA,
+    snapshot => {
+      const changes = snapshot.docChanges();
+      for (const change of changes) known.set(change.doc.id, change.doc.data() as Row);
+      if (answered ? changes.length === 0 : snapshot.metadata.fromCache) return;
+      answered = true;
+      onData(snapshot.docs.map(({ id }) => known.get(id) as Row));
+    },
+    onError,
+  );
+}

@@ -1,0 +1,66 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { accountKey } from './keys';
+
+export const CACHE_LIMITS = { entries: 300, characters: 1_500_000, charactersPerEntry: 300_000 };
+
+/** An entry is the time it was saved, a bar and its JSON, which is parsed only when it is read. */
+const ENTRY = /^\d+\|/;
+
+let prefix: string | null = null;
+/** Oldest first. */
+let entries = new Map<string, string>();
+
+// The cache is a convenience: when the disk is full, the app carries on from memory.
+const ignore = () => {};
+
+/** Loads one account's cache into memory, so that screens can read it as they first render. */
+export async function openCache(accountId: string): Promise<void> {
+  const start = accountKey(accountId, 'cache/');
+  const keys = (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(start));
+  const stored = Object.entries(await AsyncStorage.getMany(keys)).map(
+    ([key, entry]) => [key, entry ?? ''] as const,
+  );
+  entries = new Map(stored.sort(([, a], [, b]) => (parseInt(a) || 0) - (parseInt(b) || 0)));
+  prefix = start;
+}
+
+export async function eraseCache(): Promise<void> {
+  const keys = [...entries.keys()];
+  prefix = null;
+  entries = new Map();
+  await AsyncStorage.removeMany(keys);
+}
+
+export function readCache<Data>(name: string): Data | undefined {
+  const key = prefix + name;
+  const entry = entries.get(key);
+  if (entry === undefined) return undefined;
+  try {
+    return JSON.parse(ENTRY.test(entry) ? entry.replace(ENTRY, '') : '');
+  } catch {
+    drop(key);
+    return undefined;
+  }
+}
+
+export function writeCache(name: string, data: unknown): void {
+  if (!prefix) return;
+  const key = prefix + name;
+  const entry = `${Date.now()}|${JSON.stringify(data)}`;
+  // That something is missing is not kept: it may exist by the next visit.
+  if (data === null || entry.length > CACHE_LIMITS.charactersPerEntry) return drop(key);
+  entries.delete(key);
+  entries.set(key, entry);
+  AsyncStorage.setItem(key, entry).catch(ignore);
+
+  let characters = [...entries.values()].reduce((sum, { length }) => sum + length, 0);
+  for (const [oldest, { length }] of entries) {
+    if (entries.size <= CACHE_LIMITS.entries && characters <= CACHE_LIMITS.characters) break;
+    characters -= length;
+    drop(oldest);
+  }
+}
+
+function drop(key: string) {
+  if (entries.delete(key)) AsyncStorage.removeItem(key).catch(ignore);
+}

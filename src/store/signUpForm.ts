@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** Whether the sign-up form is on screen. */
+export const useSignUpForm = create(() => ({ open: false }));
