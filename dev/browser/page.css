@@ -1,0 +1,38 @@
+@font-face {
+  font-family: Inter-Regular;
+  font-display: swap;
+  src: url(../../src/assets/fonts/Inter-Regular.ttf);
+}
+@font-face {
+  font-family: Inter-Medium;
+  font-display: swap;
+  src: url(../../src/assets/fonts/Inter-Medium.ttf);
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  font-display: swap;
+  src: url(../../src/assets/fonts/Inter-SemiBold.ttf);
+}
+@font-face {
+  font-family: Inter-Bold;
+  font-display: swap;
+  src: url(../../src/assets/fonts/Inter-Bold.ttf);
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url(@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf);
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+body {
+  overflow: hidden;
+}
+#root {
+  display: flex;
+  flex-direction: column;
+}

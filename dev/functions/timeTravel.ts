@@ -1,0 +1,51 @@
+import { MINUTE } from '../../domain/time';
+import type { Backend } from '../../functions/src/core/backend';
+import { jobsIn } from '../../functions/src/jobs/enqueue';
+import { runDueJobs } from '../../functions/src/jobs/runJobs';
+
+const INSTANT_FIELD = /^(at|available(From|To)|refundHeldUntil|\w+At)$/;
+
+function earlier(value: unknown, by: number, field = ''): unknown {
+  if (typeof value === 'number') return INSTANT_FIELD.test(field) ? value - by : value;
+  if (Array.isArray(value)) return value.map(item => earlier(item, by));
+  if (!value || typeof value !== 'object') return value;
+  return Object.fromEntries(
+    Object.entries(value).map(([key, item]) => [key, earlier(item, by, key)]),
+  );
+}
+
+/**
+ * Lets time pass for one event, until its start or by a number of milliseconds. The clock stays
+ * real: every instant of the event moves back instead, and then the schedule runs.
+ */
+export async function bringForward(
+  backend: Backend,
+  eventId: string,
+  amount: 'start' | number,
+): Promise<void> {
+  const { db } = backend;
+  const event = await db.doc('events', eventId).get();
+  const wanted = amount === 'start' ? event.get('startAt') - backend.clock() : amount;
+  const by = Math.max(0, Math.ceil(wanted / MINUTE) * MINUTE);
+
+  const names = ['matches', 'bids', 'engagements', 'payments', 'timeline', 'interests'];
+  const queries = [
+    event.ref.collection('needs'),
+    db.firestore.collection('listings').where('id', '==', eventId),
+    ...names.map(name => db.firestore.collection(name).where('eventId', '==', eventId)),
+  ];
+  const records = [
+    event,
+    ...(await Promise.all(queries.map(query => query.get()))).flatMap(({ docs }) => docs),
+  ];
+  const ids = new Set(records.map(({ id }) => id));
+  const timers = (await jobsIn(db).where('timed', '==', true).get()).docs.filter(job =>
+    Object.values(job.data().payload).some(id => ids.has(id)),
+  );
+
+  const batch = db.firestore.batch();
+  for (const record of [...records, ...timers])
+    batch.set(db.firestore.doc(record.ref.path), earlier(record.data(), by) as object);
+  await batch.commit();
+  await runDueJobs(backend);
+}

@@ -1,0 +1,64 @@
+import path from 'node:path';
+import type { InlineConfig } from 'vite';
+import { onStop } from './command';
+import { LOOPBACK } from './emulators';
+import type { Ports } from './ports';
+
+// Libraries ship browser twins of their files. The app's own source has none.
+const extensions = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.jsx',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.jsx',
+  '.json',
+];
+const moduleTypes = { '.js': 'jsx' } as const;
+
+export function viteConfig(mode: 'development' | 'production', outDir?: string): InlineConfig {
+  return {
+    mode,
+    configFile: false,
+    root: 'dev/browser',
+    cacheDir: path.resolve('.cache/vite'),
+    logLevel: 'error',
+    define: { global: 'globalThis', __DEV__: String(mode === 'development') },
+    resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
+    optimizeDeps: {
+      extensions: ['.jsx', '.tsx'],
+      rolldownOptions: { resolve: { extensions }, moduleTypes },
+    },
+    build: {
+      outDir: outDir && path.resolve(outDir),
+      emptyOutDir: true,
+      rolldownOptions: { moduleTypes },
+    },
+  };
+}
+
+/** Serves the app from its source, reloading it on each edit. */
+export async function serveSource(ports: Ports, host: string): Promise<void> {
+  const { createServer } = await import('vite');
+  const server = await createServer({
+    ...viteConfig('development'),
+    server: { host, port: ports.web, strictPort: true },
+  });
+  onStop(() => server.close());
+  await server.listen();
+}
+
+/** Builds the app for production and serves the result. */
+export async function serveBuild(ports: Ports, outDir: string): Promise<void> {
+  const { build, preview } = await import('vite');
+  const config = viteConfig('production', outDir);
+  await build(config);
+  const server = await preview({
+    ...config,
+    preview: { host: LOOPBACK, port: ports.web, strictPort: true },
+  });
+  onStop(() => server.close());
+}

@@ -1,0 +1,22 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from '@playwright/test';
+import { chromiumPath } from './dev/stack/prerequisites';
+import { VIEWPORT } from './test/support/phone';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  fullyParallel: true,
+  workers: availableParallelism() >= 4 ? 3 : 2,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${process.env.BUNTING_STACK_PORT}`,
+    viewport: VIEWPORT,
+    locale: 'en-US',
+    timezoneId: 'America/Chicago',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: chromiumPath(), args: ['--enable-unsafe-swiftshader'] },
+  },
+});

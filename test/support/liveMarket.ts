@@ -1,0 +1,31 @@
+import { expect } from '@playwright/test';
+import { bringForward } from '../../dev/functions/timeTravel';
+import { PROJECT_ID } from '../../dev/stack/ports';
+import { Market, townAt } from './market';
+
+/** The marketplace that the browser sees. Its triggers run, and its clock is the real one. */
+export class LiveMarket extends Market {
+  /** Tests share this project, so each gets a town far from every other's. */
+  static async open() {
+    const market = new LiveMarket(PROJECT_ID);
+    const counter = market.db.firestore.doc('localCounters/towns');
+    const plot = await market.db.firestore.runTransaction(async transaction => {
+      const taken = (await transaction.get(counter)).get('taken') ?? 0;
+      transaction.set(counter, { taken: taken + 1 });
+      return taken;
+    });
+    market.town = townAt(-45 + 3 * (Math.floor(plot / 25) % 25), -170 + 3 * (plot % 25));
+    return market;
+  }
+
+  /** Waits for the trigger to finish the work that has been queued. */
+  async settle() {
+    const queued = async () => (await this.list('jobs', { timed: false })).map(({ kind }) => kind);
+    await expect.poll(queued, { intervals: [50], timeout: 30_000 }).toEqual([]);
+  }
+
+  async start(event) {
+    await bringForward(this.backend, event.id, 'start');
+    await this.settle();
+  }
+}
