@@ -1,5 +1,6 @@
 import {
   partyId,
+  SIDES,
   type Actor,
   type Engagement,
   type EngagementStatus,
@@ -36,6 +37,14 @@ export interface WorkflowRow {
 
 export const stepTime = (engagement: Engagement, status: EngagementStatus) =>
   engagement.steps.find(step => step.status === status)?.at;
+
+/** When a delivery completes by itself. Never, before it is made. */
+export const autoCompletesAt = (engagement: Engagement) =>
+  (stepTime(engagement, 'delivered') ?? Infinity) + AUTO_COMPLETE_AFTER;
+
+/** When a review shows even without the other side's. Never, before completion. */
+export const reviewsShowAt = (engagement: Engagement) =>
+  (stepTime(engagement, 'completed') ?? Infinity) + REVIEWS_HIDDEN_FOR;
 
 export const hasOpenProblem = ({ problem }: Engagement) =>
   problem !== null && problem.ending === null;
@@ -91,8 +100,7 @@ const ROWS = {
     from: ['delivered'],
     to: 'completed',
     records: 'completed',
-    when: (engagement, _, now) =>
-      now >= (stepTime(engagement, 'delivered') ?? Infinity) + AUTO_COMPLETE_AFTER,
+    when: (engagement, _, now) => now >= autoCompletesAt(engagement),
     waitsFor: ['problem_open'],
   },
   payBalance: {
@@ -143,6 +151,13 @@ const ROWS = {
     records: 'problem_ended',
     when: hasOpenProblem,
   },
+  undoDelivery: {
+    by: ['system'],
+    from: ['delivered'],
+    to: 'cancelled',
+    records: 'cancelled',
+    when: ({ problem }) => problem?.ending?.refunded === true,
+  },
 } satisfies Record<string, WorkflowRow>;
 
 export type Move = keyof typeof ROWS;
@@ -186,12 +201,11 @@ export const nextMove = (engagement: Engagement, side: Side, now: number) =>
 
 /** Ids of the parties who owe a step. A review stops being owed once reviews are revealed. */
 export function waitingOn(engagement: Engagement, now: number): string[] {
-  const reviewsOpenUntil = (stepTime(engagement, 'completed') ?? Infinity) + REVIEWS_HIDDEN_FOR;
   const owes = (side: Side) => {
     const next = nextMove(engagement, side, now);
-    return next?.heldBy === null && (next.move !== 'review' || now < reviewsOpenUntil);
+    return next?.heldBy === null && (next.move !== 'review' || now < reviewsShowAt(engagement));
   };
-  return (['organizer', 'provider'] as const).filter(owes).map(side => partyId(engagement, side));
+  return SIDES.filter(owes).map(side => partyId(engagement, side));
 }
 
 /** Whether cancelling now holds the refund, so that the provider can report a problem. */
@@ -199,6 +213,9 @@ export const isLateCancellation = (engagement: Engagement, by: Actor, now: numbe
   by === 'organizer' &&
   engagement.status === 'confirmed' &&
   now >= (engagement.reconfirmFrom ?? engagement.event).startAt;
+
+/** Whoever withdraws or concedes a problem gives up the money that it was about. */
+export const refundFollows = (givingWay: Side) => givingWay === 'provider';
 
 /** What becomes of the money paid on an engagement. */
 export function fateOfMoney(engagement: Engagement, now: number): 'stays' | 'held' | 'returns' {

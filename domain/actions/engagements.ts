@@ -10,7 +10,15 @@ export type EngagementRefusal = WorkflowRefusal;
 
 export const ENGAGEMENT_LIMITS = { cancelNote: 500, review: 500, problem: 1000 };
 
+export const MOST_STARS = 5;
+
 export const cancelNote = text(0, ENGAGEMENT_LIMITS.cancelNote);
+
+export const reviewFields = {
+  stars: wholeNumber(1, MOST_STARS),
+  text: text(0, ENGAGEMENT_LIMITS.review),
+};
+export const problemText = text(10, ENGAGEMENT_LIMITS.problem);
 
 const engagement = v.strictObject({ engagementId: id });
 
@@ -32,15 +40,11 @@ export const engagementActions = {
   }),
   writeReview: action({
     roles: TRADERS,
-    input: v.strictObject({
-      engagementId: id,
-      stars: wholeNumber(1, 5),
-      text: text(0, ENGAGEMENT_LIMITS.review),
-    }),
+    input: v.strictObject({ engagementId: id, ...reviewFields }),
   }),
   reportProblem: action({
     roles: TRADERS,
-    input: v.strictObject({ engagementId: id, text: text(10, ENGAGEMENT_LIMITS.problem) }),
+    input: v.strictObject({ engagementId: id, text: problemText }),
   }),
   withdrawProblem: action({ roles: TRADERS, input: engagement }),
   concedeProblem: action({ roles: TRADERS, input: engagement }),

@@ -2,7 +2,8 @@ import type { Category } from '../roles';
 import type { EventBrief, WhenAndWhere } from './events';
 import type { Person } from './people';
 
-export type Side = 'organizer' | 'provider';
+export const SIDES = ['organizer', 'provider'] as const;
+export type Side = (typeof SIDES)[number];
 export type Actor = Side | 'system';
 
 export const TRACKED_STEPS = [
@@ -108,6 +109,9 @@ export function sideOf(parties: Parties, userId: string): Side | null {
   if (parties.ownerId === userId) return 'organizer';
   return parties.providerId === userId ? 'provider' : null;
 }
+
+export const reviewId = (engagement: Engagement, author: Side) =>
+  `${engagement.id}_${partyId(engagement, author)}`;
 
 export interface EngagementCollections {
   engagements: Engagement;

@@ -4,21 +4,23 @@ import { linkTo } from '../../../domain/links';
 import {
   otherSide,
   partyId,
+  SIDES,
   type Actor,
   type Cancellation,
   type Engagement,
   type EngagementStatus,
   type EngagementStepKind,
 } from '../../../domain/model/engagements';
+import type { NotificationType } from '../../../domain/model/notifications';
 import { balanceOf } from '../../../domain/money';
 import { Refused } from '../../../domain/refusals';
 import { DAY } from '../../../domain/time';
 import {
-  AUTO_COMPLETE_AFTER,
+  autoCompletesAt,
   isLateCancellation,
   LATE_REFUND_HOLD,
   refusalOfMove,
-  REVIEWS_HIDDEN_FOR,
+  reviewsShowAt,
   WORKFLOW,
   type Move,
 } from '../../../domain/workflow';
@@ -47,12 +49,21 @@ export function cancel(dossier: Dossier, engagement: Engagement, cancellation: C
   if (isLateCancellation(engagement, cancellation.by, now))
     engagement.refundHeldUntil = now + LATE_REFUND_HOLD;
   makeMove(dossier, engagement, 'cancel', cancellation.by);
+  release(dossier, engagement, cancellation);
+}
+
+/** Records why an engagement was cancelled, and frees its need. */
+export function release(
+  dossier: Dossier,
+  engagement: Engagement,
+  cancellation: Cancellation,
+): void {
   engagement.cancellation = cancellation;
   engagement.reconfirmFrom = null;
 
-  const { event } = dossier;
+  const { event, commit } = dossier;
   const need = dossier.need(engagement.needId);
-  const reopens = isLive(event) && !event.ended && now < event.endAt;
+  const reopens = isLive(event) && !event.ended && commit.now < event.endAt;
   need.status = reopens ? 'open' : 'closed';
   need.acceptedBidId = null;
   if (!reopens) return;
@@ -66,14 +77,16 @@ const ON_ENTERING: Partial<
   accepted(commit, { id: engagementId }) {
     enqueue(commit, 'remindToPay', { engagementId, kind: 'deposit' }, commit.now + DAY);
   },
-  delivered(commit, { id: engagementId }) {
-    enqueue(commit, 'autoComplete', { engagementId }, commit.now + AUTO_COMPLETE_AFTER);
+  delivered(commit, engagement) {
+    const { id: engagementId } = engagement;
+    enqueue(commit, 'autoComplete', { engagementId }, autoCompletesAt(engagement));
     enqueue(commit, 'remindToPay', { engagementId, kind: 'balance' }, commit.now + 3 * DAY);
   },
-  completed(commit, { id: engagementId, providerId }) {
+  completed(commit, engagement) {
+    const { id: engagementId, providerId } = engagement;
     commit.update(commit.db.doc('users', providerId), { completedCount: FieldValue.increment(1) });
     enqueue(commit, 'refreshPerson', { userId: providerId });
-    enqueue(commit, 'revealReviews', { engagementId }, commit.now + REVIEWS_HIDDEN_FOR);
+    enqueue(commit, 'revealReviews', { engagementId }, reviewsShowAt(engagement));
   },
   cancelled(commit, { id: engagementId, paidAmount, refundHeldUntil }) {
     if (paidAmount > 0)
@@ -103,22 +116,30 @@ export function recordStep(
   kind: EngagementStepKind,
   by: Actor,
 ): void {
+  dossier.log(kind, by, engagement);
+  for (const side of SIDES) if (side !== by) tell(dossier, engagement, side, kind);
+}
+
+/** Notifies one side of an engagement, naming the other. */
+export function tell(
+  { commit, event }: Dossier,
+  engagement: Engagement,
+  side: Side,
+  type: NotificationType,
+): void {
+  if (engagement[side].deleted) return;
   const { price, currency, depositAmount, category } = engagement;
-  const amounts: Partial<Record<EngagementStepKind, number>> = {
+  const amounts: Partial<Record<NotificationType, number>> = {
     deposit_paid: depositAmount,
     balance_paid: balanceOf(price),
   };
-  dossier.log(kind, by, engagement);
-  for (const side of ['organizer', 'provider'] as const) {
-    if (side === by) continue;
-    notify(dossier.commit, {
-      userId: partyId(engagement, side),
-      type: kind,
-      targetPath: linkTo.engagement(engagement.id),
-      eventTitle: dossier.event.title,
-      person: engagement[otherSide(side)],
-      category,
-      money: { amount: amounts[kind] ?? price, currency },
-    });
-  }
+  notify(commit, {
+    userId: partyId(engagement, side),
+    type,
+    targetPath: linkTo.engagement(engagement.id),
+    eventTitle: event.title,
+    person: engagement[otherSide(side)],
+    category,
+    money: { amount: amounts[type] ?? price, currency },
+  });
 }
