@@ -20,8 +20,10 @@ export interface Match {
   open: boolean;
   /** The provider's latest bid on this need. */
   bidId: string | null;
+  bidStatus: BidStatus | null;
   seen: boolean;
   dismissed: boolean;
+  /** When the request arrived, or when its provider was last invited to bid again. */
   createdAt: number;
 }
 
@@ -36,6 +38,13 @@ export interface PriceTurn {
   price: number;
   currency: string;
   at: number;
+}
+
+export const HISTORY_MAX = 20;
+
+/** A history with one more turn. A long one keeps the opening bid and the latest turns. */
+export function withTurn(history: PriceTurn[], turn: PriceTurn): PriceTurn[] {
+  return [...history.slice(0, 1), ...[...history.slice(1), turn].slice(1 - HISTORY_MAX)];
 }
 
 /** `bids/{id}` */
@@ -62,6 +71,7 @@ export interface Bid {
   /** The organizer's unanswered proposal. */
   counterPrice: number | null;
   history: PriceTurn[];
+  /** False again each time the provider revises or keeps the bid. */
   seenByOrganizer: boolean;
   distanceKm: number;
   event: EventBrief;

@@ -16,10 +16,12 @@ export interface ProviderProfile extends Point, Box {
   paused: boolean;
 }
 
+export const PRICINGS = ['flat', 'per_guest'] as const;
+
 export interface BidTemplate {
   id: string;
   name: string;
-  pricing: 'flat' | 'per_guest';
+  pricing: (typeof PRICINGS)[number];
   amount: number;
   currency: string;
   terms: string;

@@ -2,9 +2,9 @@ import { matchId, type Bid } from '../../../domain/model/bids';
 import { isPublished } from '../../../domain/model/events';
 import { bidderOf, isActive, personOf } from '../../../domain/model/people';
 import { Refused } from '../../../domain/refusals';
-import { coverageOf } from '../../../domain/time';
 import { refuseIfBlocked } from '../accounts/blocks';
 import type { Handler } from '../core/handlers';
+import { checkOffer } from './checks';
 import { notifyOfBid } from './notices';
 
 export const submitBid: Handler<'submitBid'> = async (commit, { bidId, needId, ...offer }) => {
@@ -16,19 +16,13 @@ export const submitBid: Handler<'submitBid'> = async (commit, { bidId, needId, .
     db.doc('bids', bidId),
   );
   if (!match || !isPublished(need)) throw new Refused('not_matched');
-  const [organizer, earlier] = await Promise.all([
+  if (taken || match.bidStatus === 'pending') throw new Refused('already_bid');
+  const [organizer] = await Promise.all([
     commit.find(db.doc('users', need.ownerId)),
-    match.bidId ? commit.get(db.doc('bids', match.bidId)) : undefined,
+    refuseIfBlocked(commit, user.id, need.ownerId),
   ]);
-  await refuseIfBlocked(commit, user.id, need.ownerId);
-  if (taken || earlier?.status === 'pending') throw new Refused('already_bid');
-  if (need.status !== 'open' || now >= need.event.endAt || !isActive(organizer))
-    throw new Refused('need_closed');
-  if (offer.eventRevision !== need.event.revision) throw new Refused('event_changed');
-  if (offer.availableTo <= offer.availableFrom)
-    throw new Refused('end_before_start', { field: 'availableTo' });
-  if (coverageOf(offer, need.event) === 0)
-    throw new Refused('no_overlap', { field: 'availableTo' });
+  if (!isActive(organizer)) throw new Refused('need_closed');
+  checkOffer(offer, need, now);
 
   const bid: Bid = {
     ...offer,
@@ -55,7 +49,7 @@ export const submitBid: Handler<'submitBid'> = async (commit, { bidId, needId, .
     createdAt: now,
   };
   commit.set(db.doc('bids', bidId), bid);
-  commit.update(matchRef, { bidId, seen: true, dismissed: false });
+  commit.update(matchRef, { bidId, bidStatus: 'pending', seen: true, dismissed: false });
   commit.update(db.need(needId), { bidCount: need.bidCount + 1, hasBids: true });
   notifyOfBid(commit, 'organizer', 'new_bid', bid);
 };

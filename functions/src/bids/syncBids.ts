@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { whenAndWhereOf } from '../../../domain/eventViews';
+import { townOf } from '../../../domain/geo';
 import type { Bid } from '../../../domain/model/bids';
 import type { PublishedNeed } from '../../../domain/model/events';
 import type { NotificationType } from '../../../domain/model/notifications';
@@ -7,6 +8,7 @@ import type { Backend } from '../core/backend';
 import { transact } from '../core/commit';
 import { pagesOf } from '../core/database';
 import { notifyOfBid } from './notices';
+import { copyStatusToMatch } from './status';
 
 /** Declines, expires or flags a need's bids so that they agree with it, a page at a time. */
 export async function syncBids(backend: Backend, asRead: PublishedNeed): Promise<void> {
@@ -24,24 +26,29 @@ export async function syncBids(backend: Backend, asRead: PublishedNeed): Promise
         const news = newsOf(before, bid);
         commit.set(db.doc('bids', bid.id), bid);
         if (news) notifyOfBid(commit, 'provider', news, bid);
-        if (bid.status !== before.status) bidCount -= 1;
+        if (bid.status === before.status) continue;
+        copyStatusToMatch(commit, bid);
+        bidCount -= 1;
       }
       commit.update(db.need(need.id), { bidCount });
     });
   }
 }
 
-function following(bid: Bid, { status, event }: PublishedNeed): Bid {
-  if (bid.status !== 'pending') return { ...bid, event };
-  if (status !== 'open')
-    return {
-      ...bid,
-      event,
-      counterPrice: null,
-      status: status === 'filled' ? 'declined' : 'expired',
-    };
-  if (bid.eventRevision >= event.revision) return { ...bid, event };
-  return { ...bid, event, changed: true, before: bid.before ?? whenAndWhereOf(bid.event) };
+function following(stored: Bid, { status, event }: PublishedNeed): Bid {
+  const bid = { ...stored, event };
+  if (bid.status === 'pending' && status !== 'open') {
+    bid.status = status === 'filled' ? 'declined' : 'expired';
+    bid.counterPrice = null;
+  }
+  if (bid.status === 'pending' && bid.eventRevision < event.revision) {
+    bid.changed = true;
+    bid.before ??= whenAndWhereOf(stored.event);
+  }
+  // An address that the organizer has stopped sharing must not live on as the earlier place.
+  if (bid.before && !event.exactPlace)
+    bid.before = { ...bid.before, place: townOf(bid.before.place) };
+  return bid;
 }
 
 function newsOf(before: Bid, bid: Bid): NotificationType | null {

@@ -3,7 +3,7 @@ import type { PublishedNeed } from '../../../domain/model/events';
 import { blockedWith } from '../accounts/blocks';
 import { fanOut } from '../core/fanOut';
 import type { JobHandler } from '../jobs/kinds';
-import { seenFrom, sendRequest } from './requests';
+import { refreshRequest, seenFrom, sendRequest } from './requests';
 import { needsFor } from './search';
 
 export const matchProvider: JobHandler<'matchProvider'> = async (backend, { providerId }) => {
@@ -19,14 +19,13 @@ export const matchProvider: JobHandler<'matchProvider'> = async (backend, { prov
   );
   const wanted = new Set(needs.map(({ id }) => id));
 
-  await fanOut(backend, matches.docs, (snapshot, batch) => {
+  await fanOut(backend, matches.docs, (snapshot, batch, writer) => {
     const match = snapshot.data();
-    const unchangedSinceRead = { lastUpdateTime: snapshot.updateTime };
     if (!wanted.has(match.needId) && !match.bidId) {
-      batch.delete(snapshot.ref, unchangedSinceRead);
+      batch.delete(snapshot.ref, { lastUpdateTime: snapshot.updateTime });
       batch.update(db.need(match.needId), { reach: FieldValue.increment(-1) });
     } else if (provider) {
-      batch.update(snapshot.ref, seenFrom(provider, match), unchangedSinceRead);
+      refreshRequest(batch, writer, snapshot, seenFrom(provider, match));
     }
   });
 

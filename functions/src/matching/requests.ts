@@ -1,7 +1,8 @@
-import type { WriteBatch } from 'firebase-admin/firestore';
+import { isEqual } from 'es-toolkit';
+import type { QueryDocumentSnapshot, WriteBatch } from 'firebase-admin/firestore';
 import { linkTo } from '../../../domain/links';
 import { shownDistanceKm } from '../../../domain/matching';
-import { matchId } from '../../../domain/model/bids';
+import { matchId, type Match } from '../../../domain/model/bids';
 import type { PublishedNeed } from '../../../domain/model/events';
 import type { ProviderProfile } from '../../../domain/model/providers';
 import type { Writer } from '../core/commit';
@@ -64,9 +65,25 @@ export function sendRequest(
     ownerId: need.ownerId,
     providerId: provider.userId,
     bidId: null,
+    bidStatus: null,
     seen: false,
     dismissed: false,
     createdAt: writer.now,
   });
   announce(writer, 'new_request', need, provider.userId);
+}
+
+/** Updates a match and its bid's copy of the distance. The batch fails if the match changed since it was read. */
+export function refreshRequest(
+  batch: WriteBatch,
+  { db }: Writer,
+  snapshot: QueryDocumentSnapshot<Match>,
+  fields: Partial<Match>,
+): void {
+  const match = snapshot.data();
+  const fresh = { ...match, ...fields };
+  if (isEqual(fresh, match)) return;
+  batch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime });
+  if (match.bidId && fresh.distanceKm !== match.distanceKm)
+    batch.update(db.doc('bids', match.bidId), { distanceKm: fresh.distanceKm });
 }

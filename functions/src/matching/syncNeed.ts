@@ -10,23 +10,24 @@ import { transact } from '../core/commit';
 import { fanOut } from '../core/fanOut';
 import { enqueue } from '../jobs/enqueue';
 import type { JobHandler } from '../jobs/kinds';
-import { announce, copiedFrom, seenFrom, sendRequest } from './requests';
+import { announce, copiedFrom, refreshRequest, seenFrom, sendRequest } from './requests';
 import { providersFor } from './search';
 
 const matchesOf = ({ db }: Backend, needId: string) =>
   db.all('matches').where('needId', '==', needId);
 
 export const syncNeed: JobHandler<'syncNeed'> = async (backend, { needId }) => {
-  const [stored, matches] = await Promise.all([
-    backend.db.need(needId).get(),
-    matchesOf(backend, needId).get(),
-  ]);
-  const need = stored.data();
-  if (!isPublished(need))
-    return fanOut(backend, matches.docs, (match, batch) => batch.delete(match.ref));
+  const need = (await backend.db.need(needId).get()).data();
+  if (!isPublished(need)) {
+    const { docs } = await matchesOf(backend, needId).get();
+    return fanOut(backend, docs, (match, batch) => batch.delete(match.ref));
+  }
 
   if (need.hasBids) await syncBids(backend, need);
-  const providers = await eligibleProviders(backend, need);
+  const [matches, providers] = await Promise.all([
+    matchesOf(backend, needId).get(),
+    eligibleProviders(backend, need),
+  ]);
   await refreshMatches(backend, need, matches.docs, providers);
 
   const matched = new Set(matches.docs.map(match => match.get('providerId')));
@@ -51,6 +52,21 @@ async function eligibleProviders({ db }: Backend, need: PublishedNeed) {
   );
 }
 
+/** The profiles of bidders who no longer match, whose requests stay and must show the true distance. */
+async function formerlyEligible(
+  { db }: Backend,
+  matches: Match[],
+  eligible: Map<string, ProviderProfile>,
+) {
+  const refs = matches
+    .filter(({ bidId, providerId }) => bidId && !eligible.has(providerId))
+    .map(({ providerId }) => db.doc('providerProfiles', providerId));
+  const profiles = refs.length === 0 ? [] : await db.firestore.getAll(...refs);
+  return new Map(
+    profiles.map(profile => [profile.id, profile.data() as ProviderProfile | undefined]),
+  );
+}
+
 /** Updates each existing match, and removes one that no longer holds unless its provider has bid. */
 async function refreshMatches(
   backend: Backend,
@@ -59,22 +75,34 @@ async function refreshMatches(
   providers: Map<string, ProviderProfile>,
 ) {
   const copies = copiedFrom(need);
+  const bidders = await formerlyEligible(
+    backend,
+    copies.open ? matches.map(match => match.data()) : [],
+    providers,
+  );
   await fanOut(backend, matches, (snapshot, batch, writer) => {
     const match = snapshot.data();
-    const provider = providers.get(match.providerId);
-    const unchangedSinceRead = { lastUpdateTime: snapshot.updateTime };
-    if (copies.open && !provider && !match.bidId)
-      return batch.delete(snapshot.ref, unchangedSinceRead);
+    const eligible = providers.get(match.providerId);
+    if (copies.open && !eligible && !match.bidId)
+      return batch.delete(snapshot.ref, { lastUpdateTime: snapshot.updateTime });
 
-    const fields = { ...copies, ...(provider && seenFrom(provider, copies)) };
-    if (isEqual({ ...match, ...fields }, match)) return;
-    batch.update(snapshot.ref, fields, unchangedSinceRead);
-    const reopened = match.need.cancelledBidId !== need.cancelledBidId;
-    if (reopened && provider && match.bidId && match.bidId !== need.cancelledBidId) {
-      announce(writer, 'bid_again', need, match.providerId);
-    }
+    const provider = eligible ?? bidders.get(match.providerId);
+    const invited = eligible?.paused === false && hasAnotherChance(match, need);
+    refreshRequest(batch, writer, snapshot, {
+      ...copies,
+      ...(provider && seenFrom(provider, copies)),
+      ...(invited && { seen: false, dismissed: false, createdAt: writer.now }),
+    });
+    if (invited) announce(writer, 'bid_again', need, match.providerId);
   });
 }
+
+/** Whether someone else's booking has just fallen through on a need that this provider once bid on. */
+const hasAnotherChance = (match: Match, { cancelledBidId }: PublishedNeed) =>
+  match.need.cancelledBidId !== cancelledBidId &&
+  match.bidId !== null &&
+  match.bidId !== cancelledBidId &&
+  match.bidStatus !== 'pending';
 
 /** Counts the matches, and goes round again if the need changed while they were being written. */
 function recordReach(backend: Backend, synced: PublishedNeed) {
