@@ -3,7 +3,7 @@ import { id, text } from '../fields';
 import { TRADERS } from '../roles';
 import { action } from './define';
 
-export type ChatRefusal = never;
+export type ChatRefusal = 'recipient_gone';
 
 export const MESSAGE_MAX = 2000;
 

@@ -25,6 +25,11 @@ export interface Thread {
   unreadCount: number;
 }
 
+export const threadId = (bidId: string, userId: string) => `${bidId}_${userId}`;
+
+/** A thread has one notification, which each new message replaces. */
+export const notificationIdOf = (thread: Pick<Thread, 'id'>) => `message_${thread.id}`;
+
 export interface ChatCollections {
   threads: Thread;
 }

@@ -11,6 +11,7 @@ export interface Photo {
   id: string;
   ownerId: string;
   albumId: string | null;
+  /** Like an avatar's, these are paths under the address of the Cloud Functions. */
   url: string;
   thumbnailUrl: string;
   createdAt: number;

@@ -2,7 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, GrpcStatus } from 'firebase-admin/firestore';
 import { onDocumentCreated } from 'firebase-functions/firestore';
-import { HttpsError, onCall, type CallableOptions } from 'firebase-functions/https';
+import { HttpsError, onCall, onRequest, type CallableOptions } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import type { Endpoint } from '../../domain/actions/define';
 import { Refused } from '../../domain/refusals';
@@ -12,6 +12,7 @@ import { Database } from './core/database';
 import { runAction } from './core/runAction';
 import type { Job } from './jobs/kinds';
 import { runDueJobs, runJob } from './jobs/runJobs';
+import { servePicture } from './photos/pictures';
 
 /** The backend of the Firebase project that this process runs in. */
 export function createBackend(adaptersFor: (db: Database) => Adapters): Backend {
@@ -47,6 +48,8 @@ export function createFunctions(backend: Backend) {
     places: callable('places'),
     photos: callable('photos', { memory: '1GiB', concurrency: 4 }),
     assistant: callable('assistant'),
+
+    picture: onRequest((request, response) => servePicture(backend.db, request, response)),
 
     followUp: onDocumentCreated(
       { document: 'jobs/{jobId}', retry: true, timeoutSeconds: 540 },

@@ -1,6 +1,8 @@
 import type { Area } from '../core/handlers';
+import { retitleThreads } from './retitleThreads';
+import { sendMessage } from './sendMessage';
 
 export const chat = {
-  actions: {},
-  jobs: {},
+  actions: { sendMessage },
+  jobs: { retitleThreads },
 } satisfies Area;

@@ -1,3 +1,6 @@
 import type { AreaRoutes } from '../../navigation/params';
+import { MyProfile } from './MyProfile';
 
-export const profilesRoutes = {} satisfies AreaRoutes;
+export const profilesRoutes = {
+  MyProfile: { title: 'common.tabs.profile', screen: () => MyProfile },
+} satisfies AreaRoutes;

@@ -1,0 +1,37 @@
+import { createHash } from 'node:crypto';
+import { profileOf, type User } from '../../../domain/model/people';
+import type { Commit } from '../core/commit';
+import type { Handler } from '../core/handlers';
+import { enqueue } from '../jobs/enqueue';
+import { develop, openPicture } from './develop';
+import { finishUpload } from './owners';
+import { pictureAt, pictureUrl } from './pictures';
+
+export const setAvatar: Handler<'setAvatar'> = {
+  async staged(call, { base64 }) {
+    // A repeat arrives at the same address, which nobody can work out without the file itself.
+    const url = pictureUrl(createHash('sha256').update(call.user.id).update(base64).digest('hex'));
+    if (call.user.avatarUrl === url) return;
+    const original = await openPicture(base64);
+    await call.transact(async () => {});
+    const jpeg = await develop(original, 'thumbnail');
+    await finishUpload(call, (commit, owner) => {
+      commit.set(pictureAt(commit.db, url), { ownerId: owner.id, jpeg });
+      changeAvatar(commit, owner, url);
+    });
+  },
+};
+
+export const removeAvatar: Handler<'removeAvatar'> = async commit =>
+  changeAvatar(commit, commit.user, null);
+
+function changeAvatar(commit: Commit, user: User, avatarUrl: string | null) {
+  const { db } = commit;
+  if (user.avatarUrl === avatarUrl) return;
+  if (user.avatarUrl) commit.delete(pictureAt(db, user.avatarUrl));
+  commit.update(db.doc('users', user.id), { avatarUrl });
+  const profile = profileOf({ ...user, avatarUrl });
+  if (!profile) return;
+  commit.set(db.doc('profiles', user.id), profile);
+  enqueue(commit, 'refreshPerson', { userId: user.id });
+}
