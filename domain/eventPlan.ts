@@ -1,5 +1,17 @@
-import type { EventPlan } from './actions/events';
+import type { EventPlan, PlannedNeed } from './actions/events';
+import { datesDiffer, placesDiffer } from './eventViews';
+import { needKeyOf, type Event, type Need } from './model/events';
 import type { Refusal } from './refusals';
+
+function faultsAmong(checks: [broken: boolean, code: Refusal['code'], field: string][]): Refusal[] {
+  return checks.filter(([broken]) => broken).map(([, code, field]) => ({ code, field }));
+}
+
+const faultsInAnyPlan = ({ startAt, endAt, needs }: EventPlan) =>
+  faultsAmong([
+    [endAt <= startAt, 'end_before_start', 'endAt'],
+    [new Set(needs.map(({ key }) => key)).size < needs.length, 'invalid', 'needs'],
+  ]);
 
 /** What stops a plan from being saved or published, beyond the rules of each field. */
 export function faultsInPlan(
@@ -7,13 +19,52 @@ export function faultsInPlan(
   purpose: 'draft' | 'publish',
   now: number,
 ): Refusal[] {
-  const faults: Refusal[] = [];
-  if (plan.startAt <= now) faults.push({ code: 'start_in_past', field: 'startAt' });
-  if (plan.endAt <= plan.startAt) faults.push({ code: 'end_before_start', field: 'endAt' });
-  if (new Set(plan.needs.map(({ key }) => key)).size < plan.needs.length)
-    faults.push({ code: 'invalid', field: 'needs' });
-  if (purpose === 'draft') return faults;
-  if (!plan.place) faults.push({ code: 'place_required', field: 'place' });
-  if (plan.needs.length === 0) faults.push({ code: 'needs_required', field: 'needs' });
-  return faults;
+  return [
+    ...faultsAmong([
+      [plan.startAt <= now, 'start_in_past', 'startAt'],
+      [purpose === 'publish' && !plan.place, 'place_required', 'place'],
+      [purpose === 'publish' && plan.needs.length === 0, 'needs_required', 'needs'],
+    ]),
+    ...faultsInAnyPlan(plan),
+  ];
+}
+
+/** What stops a plan from replacing that of a published event. */
+export function faultsInEdit(plan: EventPlan, event: Event, needs: Need[], now: number): Refusal[] {
+  const bidOn = needs.filter(({ hasBids }) => hasBids);
+  const changesCategory = ({ key, category }: PlannedNeed) =>
+    bidOn.some(need => needKeyOf(need) === key && need.category !== category);
+  const recategorised = plan.needs.findIndex(changesCategory);
+  return [
+    ...faultsAmong([
+      [plan.startAt !== event.startAt && plan.startAt <= now, 'start_in_past', 'startAt'],
+      [plan.endAt <= now, 'end_in_past', 'endAt'],
+      [!plan.place, 'place_required', 'place'],
+      [plan.currency !== event.currency && bidOn.length > 0, 'currency_locked', 'currency'],
+      [recategorised >= 0, 'category_locked', `needs.${recategorised}.category`],
+    ]),
+    ...faultsInAnyPlan(plan),
+  ];
+}
+
+/** Whether a plan has another date or place than the published event. */
+export function movesEvent(plan: EventPlan, event: Event): boolean {
+  if (!plan.place || !event.place) return false;
+  const after = { ...plan, place: plan.place };
+  const before = { ...event, place: event.place };
+  return datesDiffer(before, after) || placesDiffer(before, after);
+}
+
+/** The plan that an event and these needs stand for. */
+export function planOf(event: Event, needs: Need[]): EventPlan {
+  const { title, description, startAt, endAt, timeZone, place, guestCount } = event;
+  const { budget, currency, visibility, shareAddress, client } = event;
+  return {
+    ...{ title, description, startAt, endAt, timeZone, place, guestCount },
+    ...{ budget, currency, visibility, shareAddress, client },
+    needs: needs.map(need => {
+      const { category, note, budgetCap } = need;
+      return { key: needKeyOf(need), category, note, budgetCap };
+    }),
+  };
 }

@@ -18,7 +18,16 @@ import { action } from './define';
 import { cancelNote } from './engagements';
 
 export type EventRefusal =
-  'start_in_past' | 'needs_required' | 'already_published' | 'event_closed';
+  | 'start_in_past'
+  | 'end_in_past'
+  | 'needs_required'
+  | 'already_published'
+  | 'not_published'
+  | 'event_closed'
+  | 'currency_locked'
+  | 'category_locked'
+  | 'need_filled'
+  | 'nothing_to_complete';
 
 export const EVENT_LIMITS = {
   title: 80,
@@ -55,6 +64,7 @@ export const eventFields = {
 
 const plan = v.strictObject(eventFields);
 export type EventPlan = v.InferOutput<typeof plan>;
+export type PlannedNeed = EventPlan['needs'][number];
 
 const roles = ORGANIZERS;
 const plannedEvent = v.strictObject({ eventId: id, plan });
@@ -63,7 +73,15 @@ export const eventActions = {
   saveDraft: action({ roles, input: plannedEvent }),
   deleteDraft: action({ roles, input: v.strictObject({ eventId: id }) }),
   publishEvent: action({ roles, rate: 'publish', input: plannedEvent }),
-  editEvent: action({ roles, rate: 'edit', input: plannedEvent }),
+  /** A need that the plan leaves out stays, since the form may never have seen it. */
+  editEvent: action({
+    roles,
+    rate: 'edit',
+    input: v.strictObject({
+      ...plannedEvent.entries,
+      removedKeys: v.optional(listOf(id, EVENT_LIMITS.needs)),
+    }),
+  }),
   closeNeed: action({ roles, input: v.strictObject({ needId }) }),
   cancelEvent: action({
     roles,

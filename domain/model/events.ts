@@ -32,6 +32,8 @@ export interface Event {
   shareAddress: boolean;
   /** A planner's private label. Empty when unused. */
   client: string;
+  /** The label without its letter case and extra spaces, for filtering. */
+  clientKey: string;
   status: EventStatus;
   /** True once the end time has been processed or the organizer marked the event complete. */
   ended: boolean;
@@ -44,6 +46,8 @@ export interface Event {
   engagementIds: string[];
   openNeedCount: number;
   interestCount: number;
+  /** Its place in My Events, see `listOrderOf`. */
+  listOrder: number;
   createdAt: number;
   updatedAt: number;
 }

@@ -92,6 +92,12 @@ export async function openOwnEvent(commit: CallerCommit, eventId: string): Promi
   return openDossier(commit, event);
 }
 
+export async function openPublishedEvent(commit: CallerCommit, eventId: string): Promise<Dossier> {
+  const dossier = await openOwnEvent(commit, eventId);
+  if (dossier.event.status === 'draft') throw new Refused('not_published');
+  return dossier;
+}
+
 /** Opens an engagement, cancelled or not, within its event. */
 export async function openEngagement(commit: Commit, engagementId: string) {
   const engagement = await commit.find(commit.db.doc('engagements', engagementId));

@@ -1,76 +1,56 @@
+import { isEqual } from 'es-toolkit';
 import type { InputOf } from '../../../domain/actions';
-import type { EventPlan } from '../../../domain/actions/events';
-import { faultsInPlan } from '../../../domain/eventPlan';
-import { needIdOf, type Event, type Need } from '../../../domain/model/events';
+import { faultsInPlan, planOf } from '../../../domain/eventPlan';
+import type { Event } from '../../../domain/model/events';
 import { Refused } from '../../../domain/refusals';
+import type { Commit } from '../core/commit';
 import type { CallerCommit, Handler } from '../core/handlers';
 import { Dossier, openDossier } from './dossier';
+import { factsOf, newEvent, newNeed } from './records';
 
-export const saveDraft: Handler<'saveDraft'> = async (commit, input) => {
-  await writeDraft(commit, input, 'draft');
+export const saveDraft: Handler<'saveDraft'> = (commit, input) => writePlan(commit, input, 'draft');
+
+export const publishEvent: Handler<'publishEvent'> = (commit, input) =>
+  writePlan(commit, input, 'publish');
+
+/** A draft that never synced can be deleted too, so a missing one is no fault. */
+export const deleteDraft: Handler<'deleteDraft'> = async (commit, { eventId }) => {
+  const event = await ownEventIfAny(commit, eventId);
+  if (!event) return;
+  if (event.status !== 'draft') throw new Refused('already_published');
+  eraseDraft(commit, event);
 };
 
-export const publishEvent: Handler<'publishEvent'> = async (commit, input) => {
-  const dossier = await writeDraft(commit, input, 'publish');
-  dossier.event.status = 'open';
-  dossier.log('published', 'organizer');
-};
+export function eraseDraft(commit: Commit, { id, needIds }: Event): void {
+  commit.delete(commit.db.doc('events', id));
+  needIds.forEach(needId => commit.delete(commit.db.need(needId)));
+}
 
-async function writeDraft(
+async function ownEventIfAny(commit: CallerCommit, eventId: string) {
+  const event = await commit.get(commit.db.doc('events', eventId));
+  if (event && event.ownerId !== commit.user.id) throw new Refused('not_found');
+  return event;
+}
+
+async function writePlan(
   commit: CallerCommit,
   { eventId, plan }: InputOf<'saveDraft'>,
   purpose: 'draft' | 'publish',
 ) {
-  const stored = await commit.get(commit.db.doc('events', eventId));
-  if (stored && stored.ownerId !== commit.user.id) throw new Refused('not_found');
-  if (stored && stored.status !== 'draft') throw new Refused('already_published');
+  const stored = await ownEventIfAny(commit, eventId);
+  const blank = { event: newEvent(commit, eventId, plan), needs: [], engagements: [] };
+  const dossier = stored ? await openDossier(commit, stored) : new Dossier(commit, blank, null);
+  const { event } = dossier;
+  if (event.status !== 'draft') {
+    if (isEqual(planOf(event, dossier.needs), { ...plan, ...factsOf(plan) })) return;
+    throw new Refused('already_published');
+  }
   const [fault] = faultsInPlan(plan, purpose, commit.now);
   if (fault) throw new Refused(fault.code, fault);
 
-  const { needs, ...facts } = plan;
-  const event: Event = {
-    ...(stored ?? blankEvent(eventId, commit)),
-    ...facts,
-    timeZone: plan.place?.timeZone ?? plan.timeZone,
-  };
-  const dossier = stored
-    ? await openDossier(commit, stored)
-    : new Dossier(commit, { event, needs: [], engagements: [] }, null);
-  dossier.event = event;
-  dossier.needs = needs.map(need => newNeed(event, need));
-  return dossier;
-}
-
-function blankEvent(id: string, { user, now }: CallerCommit): Omit<Event, keyof EventPlan> {
-  return {
-    id,
-    ownerId: user.id,
-    status: 'draft',
-    ended: false,
-    revision: 0,
-    cancellation: null,
-    needIds: [],
-    engagementIds: [],
-    openNeedCount: 0,
-    interestCount: 0,
-    createdAt: now,
-    updatedAt: now,
-  };
-}
-
-function newNeed(event: Event, { key, ...wanted }: EventPlan['needs'][number]): Need {
-  return {
-    ...wanted,
-    id: needIdOf(event.id, key),
-    eventId: event.id,
-    ownerId: event.ownerId,
-    status: 'open',
-    acceptedBidId: null,
-    cancelledBidId: null,
-    reach: null,
-    bidCount: 0,
-    hasBids: false,
-    search: null,
-    event: null,
-  };
+  Object.assign(event, factsOf(plan));
+  dossier.needs = plan.needs.map(need => newNeed(event, need));
+  if (purpose === 'draft') return;
+  event.status = 'open';
+  dossier.log('published', 'organizer');
 }

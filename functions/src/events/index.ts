@@ -1,7 +1,17 @@
 import type { Area } from '../core/handlers';
-import { publishEvent, saveDraft } from './drafts';
+import { deleteDraft, publishEvent, saveDraft } from './drafts';
+import { closeNeed, editEvent } from './editing';
+import { cancelEvent, completeEvent, tickEvent } from './ending';
 
 export const events = {
-  actions: { publishEvent, saveDraft },
-  jobs: {},
+  actions: {
+    cancelEvent,
+    closeNeed,
+    completeEvent,
+    deleteDraft,
+    editEvent,
+    publishEvent,
+    saveDraft,
+  },
+  jobs: { tickEvent },
 } satisfies Area;

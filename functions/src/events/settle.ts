@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
+import { clientKeyOf, listOrderOf } from '../../../domain/eventGroups';
 import { deriveEventStatus, isLive } from '../../../domain/eventStatus';
 import { briefOf, listingOf } from '../../../domain/eventViews';
 import { linkTo } from '../../../domain/links';
@@ -94,6 +95,8 @@ function settleEvent({ commit, event, needs, engagements, stored }: Dossier) {
     .filter(({ status }) => status !== 'cancelled')
     .map(({ id }) => id)
     .sort();
+  event.clientKey = clientKeyOf(event.client);
+  event.listOrder = listOrderOf(event);
   if (isEqual(event, stored?.event)) return;
   commit.set(commit.db.doc('events', event.id), { ...event, updatedAt: commit.now });
 

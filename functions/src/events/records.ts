@@ -1,0 +1,46 @@
+import type { EventPlan, PlannedNeed } from '../../../domain/actions/events';
+import { needIdOf, type Event, type Need } from '../../../domain/model/events';
+import type { CallerCommit } from '../core/handlers';
+
+/** The fields of an event that its plan sets. */
+export const factsOf = ({ needs, ...facts }: EventPlan) => ({
+  ...facts,
+  timeZone: facts.place?.timeZone ?? facts.timeZone,
+});
+
+export function newEvent({ user, now }: CallerCommit, id: string, plan: EventPlan): Event {
+  return {
+    ...factsOf(plan),
+    id,
+    ownerId: user.id,
+    clientKey: '',
+    status: 'draft',
+    ended: false,
+    revision: 0,
+    cancellation: null,
+    needIds: [],
+    engagementIds: [],
+    openNeedCount: 0,
+    interestCount: 0,
+    listOrder: 0,
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
+export function newNeed(event: Event, { key, ...wanted }: PlannedNeed): Need {
+  return {
+    ...wanted,
+    id: needIdOf(event.id, key),
+    eventId: event.id,
+    ownerId: event.ownerId,
+    status: 'open',
+    acceptedBidId: null,
+    cancelledBidId: null,
+    reach: null,
+    bidCount: 0,
+    hasBids: false,
+    search: null,
+    event: null,
+  };
+}
