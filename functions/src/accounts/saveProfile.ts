@@ -1,7 +1,7 @@
 import { isEqual, omit } from 'es-toolkit';
 import type { InputOf } from '../../../domain/actions';
 import { boxAround, townOf } from '../../../domain/geo';
-import { bidderOf, profileOf } from '../../../domain/model/people';
+import { bidderOf } from '../../../domain/model/people';
 import type { Place } from '../../../domain/model/place';
 import { defaultProviderSettings, type ProviderProfile } from '../../../domain/model/providers';
 import { Refused } from '../../../domain/refusals';
@@ -9,9 +9,10 @@ import { categoriesFor, isProvider } from '../../../domain/roles';
 import type { CallerCommit, Handler } from '../core/handlers';
 import { spend } from '../core/rates';
 import { enqueue } from '../jobs/enqueue';
+import { saveUser } from './copies';
 
 export const saveProfile: Handler<'saveProfile'> = async (commit, { service, ...about }) => {
-  const { db, user: before } = commit;
+  const { user: before } = commit;
   const city = townOf(about.city);
   if (service) await saveService(commit, service, city);
   else if (isProvider(before.role) || before.hasProviderProfile)
@@ -19,8 +20,7 @@ export const saveProfile: Handler<'saveProfile'> = async (commit, { service, ...
 
   const user = { ...before, ...about, city, hasProviderProfile: service !== null };
   if (isEqual(user, before)) return;
-  commit.set(db.doc('users', user.id), user);
-  commit.set(db.doc('profiles', user.id), profileOf(user)!);
+  saveUser(commit, user);
   if (user.displayName !== before.displayName)
     enqueue(commit, 'refreshPerson', { userId: user.id });
 };

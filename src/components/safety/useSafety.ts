@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import { reportFields, type ReportTarget } from '../../../domain/actions/accounts';
+import type { Person } from '../../../domain/model/people';
+import { useAction } from '../../hooks/useAction';
+import { useFormat } from '../../hooks/useFormat';
+import { useLive } from '../../hooks/useLive';
+import { useMe } from '../../hooks/useMe';
+import { useSchemaForm, useSubmit } from '../../hooks/useSchemaForm';
+import { blockOf, report, setBlocked } from '../../services/api/safety';
+import { showToast } from '../../store/toast';
+
+export interface SafetyOptions {
+  target: ReportTarget;
+  /** Who is behind the target. */
+  person: Person;
+  /** Opens on the choice between reporting and blocking. */
+  withMenu?: boolean;
+  onClose(): void;
+}
+
+const schema = () => v.object(reportFields);
+
+export function useSafety({ target, person, withMenu, onClose }: SafetyOptions) {
+  const { t } = useTranslation();
+  const name = useFormat().name(person);
+  const [step, goTo] = useState<'menu' | 'report' | 'sent' | 'block'>(withMenu ? 'menu' : 'report');
+  const blocks = useLive(blockOf(useMe().id, person.id));
+
+  const form = useSchemaForm({
+    schema,
+    initial: { reason: null as string | null, note: '' },
+    rememberAs: `report/${target.kind}/${target.id}`,
+  });
+  const send = useSubmit(form, async fields => {
+    await report({ target, ...fields });
+    goTo('sent');
+  });
+
+  const changeBlock = async (blocked: boolean) => {
+    await setBlocked({ userId: person.id, blocked });
+    showToast(t(blocked ? 'safety.blocked' : 'safety.unblocked', { name }));
+    onClose();
+  };
+  return {
+    name,
+    step,
+    goTo,
+    isBlocked: Boolean(blocks.data?.length),
+    control: form.control,
+    send,
+    block: useAction(() => changeBlock(true)),
+    unblock: useAction(() => changeBlock(false)),
+  };
+}
+
+export type Safety = ReturnType<typeof useSafety>;
