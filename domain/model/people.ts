@@ -40,6 +40,8 @@ export interface User extends Person {
   completedCount: number;
   eventsCompleted: number;
   hasProviderProfile: boolean;
+  photoCount: number;
+  albumCount: number;
   language: Language;
   pushToken: string | null;
   mutedTopics: PushTopic[];

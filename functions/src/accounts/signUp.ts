@@ -24,6 +24,8 @@ export const signUp: Handler<'signUp'> = {
       completedCount: 0,
       eventsCompleted: 0,
       hasProviderProfile: false,
+      photoCount: 0,
+      albumCount: 0,
       pushToken: null,
       mutedTopics: [],
     });
