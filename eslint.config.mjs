@@ -40,7 +40,10 @@ export default defineConfig(
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   layer(['domain/**/*.ts'], app, server, firebase, react),
-  layer(['functions/**/*.ts'], ban('^(\\.\\./){2,}src/', app.message)),
+  layer(
+    ['functions/**/*.ts'],
+    ban('^(\\.\\./){2,}src/(?!i18n/locales/)', 'Of the app, the server shares only its words.'),
+  ),
   layer(['index.js', 'src/**/*.{ts,tsx}'], server, firebase, wholeKit),
   layer(['src/{components,hooks,store}/**/*.{ts,tsx}'], server, firebase, wholeKit, screens),
   layer(['src/services/api/**/*.ts'], server, screens, hooks),

@@ -5,6 +5,7 @@ export const RATES = {
   publish: { limit: 30, window: HOUR },
   edit: { limit: 60, window: HOUR },
   bid: { limit: 200, window: HOUR },
+  pay: { limit: 60, window: HOUR },
   message: { limit: 60, window: MINUTE },
   upload: { limit: 200, window: HOUR },
   code: { limit: 5, window: HOUR },

@@ -1,5 +1,5 @@
 import Svg, { Path } from 'react-native-svg';
-import { MARK } from '../assets/mark';
+import { MARK } from '../theme/mark';
 import { usePalette } from '../theme/scheme';
 
 /** Bunting's mark. */

@@ -1,11 +1,21 @@
-import type { Auth } from 'firebase/auth';
-import type { Firestore } from 'firebase/firestore';
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
+import { getFirestore, type Firestore } from 'firebase/firestore';
 
 export interface Connection {
   auth: Auth;
   firestore: Firestore;
   /** The address under which each Cloud Function answers by its name. */
   functionsUrl: string;
+}
+
+export function openConnection(
+  options: FirebaseOptions,
+  persistence: Persistence,
+  functionsUrl: string,
+): Connection {
+  const app = initializeApp(options);
+  return { auth: initializeAuth(app, { persistence }), firestore: getFirestore(app), functionsUrl };
 }
 
 let current: Connection | undefined;

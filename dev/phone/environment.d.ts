@@ -1,0 +1,3 @@
+declare module '@env' {
+  export const BUNTING_PORT: string | undefined;
+}
