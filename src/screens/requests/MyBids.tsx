@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BID_STATUSES } from '../../../domain/model/bids';
+import { Blank } from '../../components/Blank';
+import { ChipGroup } from '../../components/Chips';
+import { PagedList } from '../../components/PagedList';
+import { useCounts } from '../../hooks/useCounts';
+import { useMe } from '../../hooks/useMe';
+import { usePaged } from '../../hooks/usePaged';
+import { bidsBy } from '../../services/api/bids';
+import { BidRow } from './BidRow';
+
+const FILTERS = ['all', ...BID_STATUSES] as const;
+
+/** Every bid of the signed-in provider, newest first. Put it in a fixed `Screen`. */
+export function MyBids({ header }: { header?: ReactNode }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const me = useMe();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const bids = usePaged(bidsBy(me.id, filter));
+  const counts = useCounts(
+    Object.fromEntries(FILTERS.map(name => [name, bidsBy(me.id, name)])),
+    bids,
+  );
+  const choices = FILTERS.map(value => ({
+    value,
+    label: value === 'all' ? t('requests.filters.all') : t(`common.statuses.${value}`),
+    count: counts[value],
+  }));
+
+  return (
+    <PagedList
+      list={bids}
+      renderRow={bid => <BidRow bid={bid} />}
+      header={
+        <>
+          {header}
+          <ChipGroup
+            scrolls
+            label={t('requests.myBids.filter')}
+            choices={choices}
+            value={filter}
+            onChange={setFilter}
+          />
+        </>
+      }
+      blank={
+        <Blank
+          icon="tag-outline"
+          title={filter === 'all' ? t('requests.myBids.none') : t('requests.myBids.noneHere')}
+          help={t('requests.myBids.help')}
+          action={{
+            label: t('requests.myBids.seeRequests'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Requests' }),
+          }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import type { Bid } from '../../../domain/model/bids';
+import { Fact } from '../../components/Fact';
+
+export function SeenFact({ bid }: { bid: Bid }) {
+  const { t } = useTranslation();
+  return bid.seenByOrganizer ? (
+    <Fact icon="check-all" tone="success">
+      {t('requests.bid.seen')}
+    </Fact>
+  ) : (
+    <Fact icon="check" tone="quiet">
+      {t('requests.bid.unseen')}
+    </Fact>
+  );
+}
