@@ -6,6 +6,7 @@ import { chatActions, type ChatRefusal } from './chat';
 import type { ActionRow, Endpoint } from './define';
 import { engagementActions, type EngagementRefusal } from './engagements';
 import { eventActions, type EventRefusal } from './events';
+import { notificationActions } from './notifications';
 import { offerActions, type OfferRefusal } from './offers';
 import { paymentActions, type PaymentRefusal } from './payments';
 import { photoActions, type PhotoRefusal } from './photos';
@@ -19,6 +20,7 @@ export const ACTIONS = {
   ...chatActions,
   ...engagementActions,
   ...eventActions,
+  ...notificationActions,
   ...offerActions,
   ...paymentActions,
   ...photoActions,

@@ -19,7 +19,15 @@ export const PEOPLE = {
 };
 
 export const MEMBERS = ['organizer', 'provider', 'rival', 'stranger'];
-export const SERVER_ONLY = ['jobs', 'receipts', 'usage'];
+export const SERVER_ONLY = [
+  'jobs',
+  'receipts',
+  'usage',
+  'pictures',
+  'phoneCodes',
+  'reports',
+  'suspendedServices',
+];
 
 const PARTIES = ['organizer', 'provider'];
 const deal = { ownerId: 'organizer', providerId: 'provider', eventId: 'gala', needId: 'gala-food' };

@@ -16,6 +16,10 @@ export interface JobPayloads {
   retitleThreads: { eventId: string };
   /** Copies a person's name, picture and reputation to every row that shows them. */
   refreshPerson: { userId: string };
+  /** Copies only a rating, counts and the phone mark, which far fewer rows show. */
+  refreshReputation: { userId: string };
+  /** Deletes stored pictures, which are too large to delete in one commit. */
+  erasePictures: { urls: string[] };
   /** Winds up the work of a deleted or suspended account. */
   closeAccount: { userId: string };
   /** Runs at an event's start and at its end. */
