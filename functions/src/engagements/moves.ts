@@ -10,6 +10,7 @@ import {
   type Engagement,
   type EngagementStatus,
   type EngagementStepKind,
+  type Side,
 } from '../../../domain/model/engagements';
 import type { NotificationType } from '../../../domain/model/notifications';
 import { balanceOf } from '../../../domain/money';
