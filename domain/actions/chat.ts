@@ -7,10 +7,12 @@ export type ChatRefusal = 'recipient_gone';
 
 export const MESSAGE_MAX = 2000;
 
+export const messageText = text(1, MESSAGE_MAX);
+
 export const chatActions = {
   sendMessage: action({
     roles: TRADERS,
     rate: 'message',
-    input: v.strictObject({ bidId: id, messageId: id, text: text(1, MESSAGE_MAX) }),
+    input: v.strictObject({ bidId: id, messageId: id, text: messageText }),
   }),
 };

@@ -1,0 +1,50 @@
+import { useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { Loaded, Screen } from '../../components/Screen';
+import { useFormat } from '../../hooks/useFormat';
+import { useLive } from '../../hooks/useLive';
+import { useMe } from '../../hooks/useMe';
+import type { ScreenProps } from '../../navigation/params';
+import { bidById } from '../../services/api/bids';
+import { blockOf } from '../../services/api/safety';
+import { ChatButtons } from './ChatButtons';
+import { Composer } from './Composer';
+import { Subject } from './Subject';
+import { Transcript } from './Transcript';
+
+export function Chat({ navigation, route }: ScreenProps<'Chat'>) {
+  const { t } = useTranslation();
+  const { bidId } = route.params;
+  const me = useMe();
+  const format = useFormat();
+  const live = useLive(bidById(bidId));
+  const otherSide = live.data?.ownerId === me.id ? 'provider' : 'organizer';
+  const other = live.data?.[otherSide];
+  const blocks = useLive(other ? blockOf(me.id, other.id) : null);
+
+  useLayoutEffect(() => {
+    if (!other) return;
+    navigation.setOptions({
+      title: format.name(other),
+      headerRight: () => <ChatButtons person={other} />,
+    });
+  }, [navigation, format, other]);
+
+  function footer() {
+    if (other?.deleted) return <Notice text={t('refusals.recipient_gone')} />;
+    if (blocks.data?.length) return <Notice text={t('chat.blocked')} />;
+    return <Composer bidId={bidId} />;
+  }
+
+  return (
+    <Loaded live={live} gone={{ title: t('chat.gone.title'), help: t('chat.gone.help') }}>
+      {bid => (
+        <Screen key={bidId} fixed footer={footer()}>
+          <Subject bid={bid} />
+          <Transcript bidId={bidId} other={bid[otherSide]} />
+        </Screen>
+      )}
+    </Loaded>
+  );
+}

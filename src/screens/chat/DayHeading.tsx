@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DAY, venueDay } from '../../../domain/time';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { deviceTimeZone } from '../../i18n/locale';
+
+const RECENT_DAYS = ['chat.today', 'chat.yesterday'] as const;
+
+const dayNumber = (instant: number) => Date.parse(venueDay(instant, deviceTimeZone)) / DAY;
+
+export function DayHeading({ at }: { at: number }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const recent = RECENT_DAYS[dayNumber(useNow()) - dayNumber(at)];
+  return (
+    <Text
+      role="heading"
+      aria-level={2}
+      size="caption"
+      weight="semibold"
+      colour="quiet"
+      centred
+      style={styles.day}
+    >
+      {recent ? t(recent) : format.instant(at, 'day')}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ day: { paddingVertical: SPACE.s } });
