@@ -1,6 +1,8 @@
 import type { Area } from '../core/handlers';
+import { mailCancellation } from './mailCancellation';
+import { mailReceipt } from './mailReceipt';
 
 export const mail = {
   actions: {},
-  jobs: {},
+  jobs: { mailCancellation, mailReceipt },
 } satisfies Area;

@@ -1,0 +1,73 @@
+import { pick } from 'es-toolkit';
+import { dueOn, type Due } from '../../../domain/ledger';
+import type { Engagement } from '../../../domain/model/engagements';
+import { isCharge, type Payment } from '../../../domain/model/payments';
+import { Refused } from '../../../domain/refusals';
+import { adapterOf } from '../core/backend';
+import { transact, type Commit } from '../core/commit';
+import type { CallerCommit, Handler } from '../core/handlers';
+import { askGateway } from './askGateway';
+import { reconcileLater } from './reconcilePayment';
+
+/** The payment is stored before the gateway hears of it, so no charge can exist without a record. */
+export const createIntent: Handler<'createIntent'> = {
+  async staged(call, { engagementId }) {
+    const gateway = adapterOf(call.backend, 'payments');
+    const payment = await call.transact(commit => openPayment(commit, engagementId));
+    const { id, amount, currency, providerId: payeeId } = payment;
+    const { providerRef, clientSecret } = await askGateway(
+      gateway.createIntent({ engagementId, amount, currency, payeeId, idempotencyKey: id }),
+    );
+    if (!payment.inFlight) await transact(call.backend, commit => handOver(commit, id, providerRef));
+    return { paymentId: id, clientSecret, amount, currency };
+  },
+};
+
+/** The pending payment is used again, so every tap on Pay leads to the same charge. */
+async function openPayment(commit: CallerCommit, engagementId: string): Promise<Payment> {
+  const { db, now } = commit;
+  const engagement = await commit.find(db.doc('engagements', engagementId));
+  if (engagement.ownerId !== commit.user.id) throw new Refused('not_found');
+  const due = dueOn(engagement, now);
+  if (!due) throw new Refused('nothing_due');
+  if (due.heldBy) throw new Refused(due.heldBy);
+
+  const latestId = engagement.paymentIds.at(-1);
+  const latest = latestId ? await commit.get(db.doc('payments', latestId)) : undefined;
+  if (latest?.status === 'pending' && latest.kind === due.kind) return latest;
+
+  const payment = newPayment(engagement, due, now);
+  commit.set(db.doc('payments', payment.id), payment);
+  commit.update(db.doc('engagements', engagementId), {
+    paymentIds: [...engagement.paymentIds, payment.id],
+  });
+  reconcileLater(commit, payment);
+  return payment;
+}
+
+function newPayment(engagement: Engagement, { kind, amount }: Due, now: number): Payment {
+  return {
+    ...pick(engagement, ['eventId', 'ownerId', 'providerId', 'category', 'currency']),
+    id: `${engagement.id}_${engagement.paymentIds.length + 1}`,
+    engagementId: engagement.id,
+    eventTitle: engagement.event.title,
+    kind,
+    amount,
+    providerRef: null,
+    status: 'pending',
+    inFlight: false,
+    failure: null,
+    surplus: false,
+    createdAt: now,
+    chargedAt: null,
+    refundedAt: null,
+  };
+}
+
+/** The sheet gets its secret only for a payment that is still being reconciled. */
+async function handOver(commit: Commit, paymentId: string, providerRef: string): Promise<void> {
+  const ref = commit.db.doc('payments', paymentId);
+  const payment = await commit.find(ref);
+  if (payment.status !== 'pending') throw new Refused(isCharge(payment) ? 'nothing_due' : 'busy');
+  if (!payment.inFlight) commit.update(ref, { providerRef, inFlight: true });
+}

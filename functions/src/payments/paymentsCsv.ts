@@ -1,0 +1,40 @@
+import { stringify } from 'csv-stringify/sync';
+import { sortBy } from 'es-toolkit';
+import { nameFor, type Reader } from '../../../domain/bookingSummary';
+import type { Charge } from '../../../domain/model/payments';
+import type { Person } from '../../../domain/model/people';
+import { plainAmount } from '../../../domain/money';
+
+const utc = (epochMs: number | null) =>
+  epochMs === null ? '' : new Date(epochMs).toISOString().slice(0, 16).replace('T', ' ');
+
+/** One row for each charge, oldest first. `people` holds everyone whom the charges name. */
+export function paymentsCsv(charges: Charge[], people: Person[], reader: Reader): string {
+  const { t } = reader;
+  const names = new Map(people.map(person => [person.id, nameFor(reader, person)]));
+  const columns: [heading: string, cell: (charge: Charge) => string | undefined][] = [
+    [t('payments.files.paidAt'), ({ chargedAt }) => utc(chargedAt)],
+    [t('payments.facts.event'), ({ eventTitle }) => eventTitle],
+    [t('payments.facts.service'), ({ category }) => t(`common.categories.${category}`)],
+    [t('payments.facts.organizer'), ({ ownerId }) => names.get(ownerId)],
+    [t('payments.facts.provider'), ({ providerId }) => names.get(providerId)],
+    [t('payments.facts.payment'), ({ kind }) => t(`payments.kinds.${kind}`)],
+    [t('common.currency.label'), ({ currency }) => currency],
+    [t('payments.figures.paid'), ({ amount, currency }) => plainAmount(amount, currency)],
+    [
+      t('payments.figures.refunded'),
+      ({ status, amount, currency }) => plainAmount(status === 'refunded' ? amount : 0, currency),
+    ],
+    [t('payments.files.refundedAt'), ({ refundedAt }) => utc(refundedAt)],
+    [t('payments.facts.reference'), ({ providerRef }) => providerRef],
+  ];
+  const rows = sortBy(charges, ['chargedAt']).map(charge => columns.map(([, cell]) => cell(charge)));
+  return stringify([columns.map(([heading]) => heading), ...rows], {
+    // Excel takes a file for UTF-8 only when it starts with a byte order mark.
+    bom: true,
+    escape_formulas: true,
+    // Some spreadsheets also split on these, which would let a formula start in mid-text.
+    quoted_match: /[;\t\r\n]/,
+    record_delimiter: 'windows',
+  });
+}
