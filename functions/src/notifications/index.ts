@@ -1,6 +1,7 @@
 import type { Area } from '../core/handlers';
+import { markAllRead } from './markAllRead';
 
 export const notifications = {
-  actions: {},
+  actions: { markAllRead },
   jobs: {},
 } satisfies Area;

@@ -1,3 +1,6 @@
 import type { AreaRoutes } from '../../navigation/params';
+import { Notifications } from './Notifications';
 
-export const notificationsRoutes = {} satisfies AreaRoutes;
+export const notificationsRoutes = {
+  Notifications: { title: 'notifications.title', screen: () => Notifications },
+} satisfies AreaRoutes;

@@ -1,0 +1,32 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Review } from '../../../domain/model/engagements';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+import { Stars } from './Stars';
+
+export const ReviewCard = memo(function ReviewCard({ review }: { review: Review }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { from, category, createdAt, stars, text } = review;
+  return (
+    <Card role="article">
+      <Row gap="m">
+        <Avatar person={from} />
+        <Column gap="xs" fill>
+          <Text weight="semibold">{format.name(from)}</Text>
+          <Row wrap>
+            <Stars count={stars} />
+            <Text size="caption" colour="quiet">
+              {`${t(`common.categories.${category}`)} · ${format.instant(createdAt, 'month')}`}
+            </Text>
+          </Row>
+        </Column>
+      </Row>
+      {text ? <Text size="small">{text}</Text> : null}
+    </Card>
+  );
+});

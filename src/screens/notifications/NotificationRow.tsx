@@ -1,0 +1,90 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import type { Notification, NotificationType } from '../../../domain/model/notifications';
+import { Card } from '../../components/Card';
+import { IconDisc } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+import { themedStyles } from '../../theme/scheme';
+import type { IconName } from '../../theme/symbols';
+import { PRESSED, type Tone } from '../../theme/tokens';
+import { sentenceOf } from './wording';
+
+const LOOKS: Record<NotificationType, [IconName, Tone]> = {
+  new_request: ['inbox-arrow-down-outline', 'primary'],
+  bid_again: ['refresh', 'primary'],
+  new_bid: ['tag-outline', 'primary'],
+  bid_revised: ['tag-edit-outline', 'primary'],
+  bid_kept: ['tag-check-outline', 'secondary'],
+  bid_withdrawn: ['tag-off-outline', 'quiet'],
+  bid_declined: ['tag-remove-outline', 'quiet'],
+  bid_expired: ['timer-sand-complete', 'quiet'],
+  counter_offer: ['swap-horizontal', 'warning'],
+  counter_taken: ['thumb-up-outline', 'success'],
+  event_moved: ['calendar-sync-outline', 'warning'],
+  guests_changed: ['account-group-outline', 'warning'],
+  accepted: ['handshake-outline', 'success'],
+  confirmed: ['calendar-check-outline', 'success'],
+  reconfirm_asked: ['calendar-sync-outline', 'warning'],
+  reconfirmed: ['calendar-check-outline', 'success'],
+  delivered: ['package-variant-closed-check', 'primary'],
+  completed: ['party-popper', 'secondary'],
+  cancelled: ['calendar-remove-outline', 'error'],
+  reviewed: ['star-outline', 'warning'],
+  review_revealed: ['star', 'warning'],
+  problem_reported: ['alert-outline', 'error'],
+  problem_ended: ['scale-balance', 'secondary'],
+  event_confirmed: ['party-popper', 'success'],
+  deposit_paid: ['cash-check', 'success'],
+  balance_paid: ['cash-check', 'success'],
+  deposit_reminder: ['cash-clock', 'warning'],
+  balance_reminder: ['cash-clock', 'warning'],
+  refunded: ['cash-refund', 'secondary'],
+  message: ['message-text-outline', 'primary'],
+  listing_moved: ['calendar-sync-outline', 'warning'],
+  listing_cancelled: ['calendar-remove-outline', 'error'],
+};
+
+interface Props {
+  notification: Notification;
+  /** How long ago it came, in words, so that the row renders again only when those change. */
+  age: string;
+  onOpen(notification: Notification): void;
+}
+
+export const NotificationRow = memo(function NotificationRow({ notification, age, onOpen }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const { type, read, eventTitle, category } = notification;
+  const [icon, tone] = LOOKS[type];
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onOpen(notification)}
+      style={({ pressed }) => pressed && PRESSED}
+    >
+      <Card>
+        <Row gap="m" top>
+          <IconDisc name={icon} tone={tone} />
+          <Column gap="xs" fill>
+            <Text weight={read ? 'regular' : 'semibold'}>{sentenceOf(notification, format)}</Text>
+            <Text size="small" colour="quiet">
+              {category ? `${eventTitle} · ${t(`common.categories.${category}`)}` : eventTitle}
+            </Text>
+            <Text size="caption" colour="quiet">
+              {age}
+            </Text>
+          </Column>
+          {!read && <View role="img" aria-label={t('notifications.unread')} style={styles.dot} />}
+        </Row>
+      </Card>
+    </Pressable>
+  );
+});
+
+const useStyles = themedStyles(palette => ({
+  dot: { width: 10, height: 10, marginTop: 6, borderRadius: 5, backgroundColor: palette.primary },
+}));

@@ -1,0 +1,38 @@
+import { useEffect, useEffectEvent } from 'react';
+import type { Notification } from '../../../domain/model/notifications';
+import { useFormat } from '../../hooks/useFormat';
+import { useServices } from '../../hooks/useServices';
+import { useOnline } from '../../store/network';
+import { usePushPermission } from '../../store/pushPermission';
+import { showToast } from '../../store/toast';
+import { markRead, useTargets } from './useTargets';
+import { sentenceOf } from './wording';
+
+/** Registers for push, toasts one that arrives in the foreground, and opens one that is tapped. */
+export function usePush(): void {
+  const { push } = useServices();
+  const online = useOnline();
+  const format = useFormat();
+  const { isShowing, open } = useTargets();
+
+  useEffect(() => {
+    if (!online) return;
+    push?.register().then(
+      answer => usePushPermission.setState({ denied: answer === 'denied' }),
+      // Tried again with the next connection or start. The in-app list fills meanwhile.
+      console.warn,
+    );
+  }, [push, online]);
+
+  const onTap = useEffectEvent(open);
+  const onArrival = useEffectEvent((notification: Notification) => {
+    if (isShowing(notification)) return markRead(notification);
+    showToast(`${notification.eventTitle}: ${sentenceOf(notification, format)}`, {
+      kind: 'news',
+      onPress: () => open(notification),
+    });
+  });
+
+  useEffect(() => push?.onMessage(notification => onArrival(notification)), [push]);
+  useEffect(() => push?.onOpen(notification => onTap(notification)), [push]);
+}

@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** Whether the phone refused to show this app's pushes. */
+export const usePushPermission = create(() => ({ denied: false }));
