@@ -5,7 +5,10 @@ import { seenRevision } from './bids';
 import { action } from './define';
 import { EVENT_LIMITS } from './events';
 
-export type OfferRefusal = 'bid_revised' | 'bid_outdated' | 'provider_gone';
+export type OfferRefusal =
+  'bid_revised' | 'bid_outdated' | 'provider_gone' | 'provider_busy' | 'at_capacity' | 'same_price';
+
+export const SEEN_AT_ONCE = 100;
 
 const roles = ORGANIZERS;
 const seenOffer = { bidId: id, revision: seenRevision };
@@ -21,4 +24,9 @@ export const offerActions = {
   }),
   declineBid: action({ roles, input: v.strictObject({ bidId: id }) }),
   proposePrice: action({ roles, rate: 'bid', input: v.strictObject({ ...seenOffer, price }) }),
+  /** Lets providers know that the organizer has looked at these revisions of their bids. */
+  markBidsSeen: action({
+    roles,
+    input: v.strictObject({ bids: listOf(v.strictObject(seenOffer), SEEN_AT_ONCE) }),
+  }),
 };

@@ -2,39 +2,67 @@ import { pick } from 'es-toolkit';
 import { briefOf } from '../../../domain/eventViews';
 import type { Bid } from '../../../domain/model/bids';
 import type { Engagement } from '../../../domain/model/engagements';
-import { isActive, personOf, type User } from '../../../domain/model/people';
+import type { Event, PublishedNeed } from '../../../domain/model/events';
+import { personOf, type User } from '../../../domain/model/people';
 import { depositOf } from '../../../domain/money';
+import { isOutdated } from '../../../domain/offers';
 import { Refused } from '../../../domain/refusals';
 import type { CallerCommit, Handler } from '../core/handlers';
 import { enterStatus, recordStep } from '../engagements/moves';
-import { openOwnEvent, type Dossier } from '../events/dossier';
+import { openDossier, type Dossier } from '../events/dossier';
+import { claimSlot } from './capacity';
+import { reachableProvider, refuseIfClosed } from './checks';
 
 /** Filling a need queues `syncNeed`, which declines its other bids however many there are. */
-export const acceptBids: Handler<'acceptBids'> = async (commit, { eventId, bids }) => {
-  const dossier = await openOwnEvent(commit, eventId);
-  for (const { bidId, revision } of bids) {
-    const ref = commit.db.doc('bids', bidId);
-    const bid = await commit.find(ref);
-    const need = dossier.need(bid.needId);
-    if (bid.revision !== revision) throw new Refused('bid_revised');
-    if (need.acceptedBidId === bidId) continue;
-    if (need.status !== 'open' || commit.now >= dossier.event.endAt)
-      throw new Refused('need_closed');
-    if (bid.status !== 'pending') throw new Refused('bid_not_pending');
-    if (bid.eventRevision !== dossier.event.revision) throw new Refused('bid_outdated');
-    const provider = await commit.find(commit.db.doc('users', bid.providerId));
-    if (!isActive(provider)) throw new Refused('provider_gone');
+export const acceptBids: Handler<'acceptBids'> = async (commit, { eventId, bids: chosen }) => {
+  const [event, ...bids] = await commit.getAll<[Event, ...Bid[]]>(
+    commit.db.doc('events', eventId),
+    ...chosen.map(({ bidId }) => commit.db.doc('bids', bidId)),
+  );
+  if (event?.ownerId !== commit.user.id) throw new Refused('not_found');
+  if (!bids.every((bid): bid is Bid => bid?.eventId === eventId)) throw new Refused('not_found');
 
-    commit.update(ref, { status: 'accepted', counterPrice: null, seenByOrganizer: true });
-    need.status = 'filled';
-    need.acceptedBidId = bidId;
-    need.bidCount -= 1;
-    const engagement = engagementFor(bid, provider, dossier, commit);
-    dossier.engagements.push(engagement);
-    enterStatus(dossier, engagement, 'accepted', 'organizer');
-    recordStep(dossier, engagement, 'accepted', 'organizer');
-  }
+  const [dossier, providers] = await Promise.all([
+    openDossier(commit, event),
+    Promise.allSettled(bids.map(bid => bookableProvider(commit, bid, event))),
+  ]);
+  bids.forEach((bid, index) => {
+    const need = dossier.need(bid.needId) as PublishedNeed;
+    const provider = providers[index]!;
+    try {
+      if (bid.revision !== chosen[index]!.revision) throw new Refused('bid_revised');
+      if (need.acceptedBidId === bid.id) return;
+      refuseIfClosed(bid, need, commit.now);
+      if (isOutdated(bid, need)) throw new Refused('bid_outdated');
+      if (provider.status === 'rejected') throw provider.reason;
+    } catch (error) {
+      if (!(error instanceof Refused)) throw error;
+      throw new Refused(error.refusal.code, { values: { bidId: bid.id } });
+    }
+    book(dossier, need, engagementFor(bid, provider.value, dossier, commit));
+  });
 };
+
+async function bookableProvider(commit: CallerCommit, bid: Bid, event: Event): Promise<User> {
+  const provider = await reachableProvider(commit, bid);
+  await claimSlot(commit, provider.id, event);
+  return provider;
+}
+
+function book(dossier: Dossier, need: PublishedNeed, engagement: Engagement): void {
+  const { commit } = dossier;
+  commit.update(commit.db.doc('bids', engagement.bidId), {
+    status: 'accepted',
+    counterPrice: null,
+    seenByOrganizer: true,
+  });
+  need.status = 'filled';
+  need.acceptedBidId = engagement.bidId;
+  need.bidCount -= 1;
+  dossier.engagements.push(engagement);
+  enterStatus(dossier, engagement, 'accepted', 'organizer');
+  recordStep(dossier, engagement, 'accepted', 'organizer');
+}
 
 function engagementFor(
   bid: Bid,
