@@ -4,7 +4,7 @@ import type { Place } from '../model/place';
 import { ROLES } from '../roles';
 import { action, returns } from './define';
 
-export type PlaceRefusal = never;
+export type PlaceRefusal = 'not_listed';
 
 const lookup = { roles: ROLES, endpoint: 'places', beforeSetup: true } as const;
 

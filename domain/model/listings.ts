@@ -20,6 +20,8 @@ export interface Interest {
   createdAt: number;
 }
 
+export const interestId = (eventId: string, seekerId: string) => `${eventId}_${seekerId}`;
+
 export interface ListingCollections {
   listings: Listing;
   interests: Interest;

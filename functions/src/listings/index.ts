@@ -1,6 +1,8 @@
 import type { Area } from '../core/handlers';
+import { setInterest } from './setInterest';
+import { syncInterests } from './syncInterests';
 
 export const listings = {
-  actions: {},
-  jobs: {},
+  actions: { setInterest },
+  jobs: { syncInterests },
 } satisfies Area;

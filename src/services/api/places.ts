@@ -1,0 +1,4 @@
+import { caller } from './call';
+
+export const searchPlaces = caller('searchPlaces');
+export const townsAround = caller('townsAround');
