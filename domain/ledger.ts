@@ -25,10 +25,18 @@ export function dueOn(engagement: Engagement, now: number): Due | null {
 
 export type PaymentState = Payment['status'] | 'refund_pending' | 'refund_held';
 
-const STATE_BY_FATE = { stays: 'succeeded', held: 'refund_held', returns: 'refund_pending' } as const;
+const STATE_BY_FATE = {
+  stays: 'succeeded',
+  held: 'refund_held',
+  returns: 'refund_pending',
+} as const;
 
 /** A payment's status, or the state of the refund that the gateway has yet to confirm. */
-export function stateOfPayment(payment: Payment, engagement: Engagement, now: number): PaymentState {
+export function stateOfPayment(
+  payment: Payment,
+  engagement: Engagement,
+  now: number,
+): PaymentState {
   if (payment.status !== 'succeeded') return payment.status;
   return STATE_BY_FATE[payment.surplus ? 'returns' : fateOfMoney(engagement, now)];
 }
@@ -39,17 +47,17 @@ export function settledOn(engagement: Engagement): number {
   return stepTime(engagement, 'deposit_paid') === undefined ? 0 : engagement.depositAmount;
 }
 
-/** In every ledger, committed = paid − refunded − toRefund + dueNow + dueLater. */
-export interface Ledger {
-  currency: string;
-  committed: number;
-  paid: number;
-  refunded: number;
-  /** Refunds that are pending or held. */
-  toRefund: number;
-  dueNow: number;
-  dueLater: number;
-}
+/** `toRefund` is what is pending or held. Always committed = paid − refunded − toRefund + both dues. */
+export const LEDGER_FIGURES = [
+  'committed',
+  'paid',
+  'refunded',
+  'toRefund',
+  'dueNow',
+  'dueLater',
+] as const;
+export type LedgerFigure = (typeof LEDGER_FIGURES)[number];
+export type Ledger = Record<LedgerFigure, number> & { currency: string };
 
 export function ledgerOf(engagement: Engagement, now: number): Ledger {
   const { status, price, currency, paidAmount: paid, refundedAmount: refunded } = engagement;
@@ -58,26 +66,30 @@ export function ledgerOf(engagement: Engagement, now: number): Ledger {
   const due = dueOn(engagement, now);
   const dueNow = due?.heldBy === null ? due.amount : 0;
   const toRefund = paid - refunded - kept;
-  return { currency, committed, paid, refunded, toRefund, dueNow, dueLater: committed - kept - dueNow };
+  return {
+    currency,
+    committed,
+    paid,
+    refunded,
+    toRefund,
+    dueNow,
+    dueLater: committed - kept - dueNow,
+  };
 }
 
-/** One ledger for the event's currency, then one for each other that it has bookings in. */
-export function ledgersByCurrency(engagements: Engagement[], eventCurrency: string, now: number): Ledger[] {
-  const ledgers = engagements.map(engagement => ledgerOf(engagement, now));
-  const currencies = new Set([eventCurrency, ...ledgers.map(({ currency }) => currency).sort()]);
-  return [...currencies].map(currency => {
-    const sum = (figure: Exclude<keyof Ledger, 'currency'>) =>
-      ledgers
-        .filter(ledger => ledger.currency === currency)
-        .reduce((total, ledger) => total + ledger[figure], 0);
-    return {
-      currency,
-      committed: sum('committed'),
-      paid: sum('paid'),
-      refunded: sum('refunded'),
-      toRefund: sum('toRefund'),
-      dueNow: sum('dueNow'),
-      dueLater: sum('dueLater'),
-    };
-  });
+/** One ledger for each currency that an event has bookings in, its own first. */
+export function ledgersByCurrency(
+  engagements: Engagement[],
+  eventCurrency: string,
+  now: number,
+): Ledger[] {
+  const totals = new Map<string, Ledger>();
+  for (const engagement of engagements) {
+    const ledger = ledgerOf(engagement, now);
+    const earlier = totals.get(ledger.currency);
+    for (const figure of LEDGER_FIGURES) ledger[figure] += earlier?.[figure] ?? 0;
+    totals.set(ledger.currency, ledger);
+  }
+  const rank = ({ currency }: Ledger) => (currency === eventCurrency ? '' : currency);
+  return [...totals.values()].sort((a, b) => rank(a).localeCompare(rank(b)));
 }

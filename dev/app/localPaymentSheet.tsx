@@ -1,5 +1,6 @@
 import { getFunctions, httpsCallableFromURL } from 'firebase/functions';
 import { useState } from 'react';
+import type { PaymentFailure } from '../../domain/model/payments';
 import type { ChargeOutcome } from '../../functions/src/services/PaymentGateway';
 import { ActionButton } from '../../src/components/ActionButton';
 import { ChipGroup } from '../../src/components/Chips';
@@ -12,13 +13,16 @@ import { addressOf, connection } from '../../src/services/api/connection';
 import { inTime } from '../../src/services/api/failures';
 import type { PaymentSheetProps } from '../../src/services/PaymentSheet';
 
+const failing = (failure: PaymentFailure) => ({ outcome: { status: 'failed', failure } }) as const;
+
 const TEST_CARDS = {
-  Succeeds: { status: 'succeeded' },
-  Declined: { status: 'failed', failure: 'card_declined' },
-  'No funds': { status: 'failed', failure: 'insufficient_funds' },
-  Expired: { status: 'failed', failure: 'expired_card' },
-  'Processing error': { status: 'failed', failure: 'processing_error' },
-} satisfies Record<string, ChargeOutcome>;
+  Succeeds: { outcome: { status: 'succeeded' } },
+  'Slow bank (20 s)': { outcome: { status: 'succeeded' }, bankTakes: 20_000 },
+  Declined: failing('card_declined'),
+  'No funds': failing('insufficient_funds'),
+  Expired: failing('expired_card'),
+  'Processing error': failing('processing_error'),
+} satisfies Record<string, { outcome: ChargeOutcome; bankTakes?: number }>;
 type TestCard = keyof typeof TEST_CARDS;
 
 const CHOICES = (Object.keys(TEST_CARDS) as TestCard[]).map(value => ({ value, label: value }));
@@ -28,8 +32,11 @@ export function LocalPaymentSheet({ intent, onClose }: PaymentSheetProps) {
   const format = useFormat();
   const [card, setCard] = useState<TestCard>('Succeeds');
   const pay = useAction(async () => {
-    const offerCard = httpsCallableFromURL(getFunctions(connection().auth.app), addressOf('localCard'));
-    await inTime(offerCard({ clientSecret: intent.clientSecret, outcome: TEST_CARDS[card] }));
+    const offerCard = httpsCallableFromURL(
+      getFunctions(connection().auth.app),
+      addressOf('localCard'),
+    );
+    await inTime(offerCard({ clientSecret: intent.clientSecret, ...TEST_CARDS[card] }));
     onClose();
   });
 

@@ -9,7 +9,9 @@ import { payoutPage } from './payoutPage';
 export function gatewayFunctions({ db }: Backend) {
   const gateway = new LocalGateway(db);
   return {
-    localCard: onCall(({ data }) => gateway.offerCard(data.clientSecret, data.outcome)),
+    localCard: onCall(({ data }) =>
+      gateway.offerCard(data.clientSecret, data.outcome, data.bankTakes),
+    ),
 
     localPayouts: onRequest(async ({ query: { payee }, body }, response) => {
       if (!v.is(id, payee)) return void response.sendStatus(404);

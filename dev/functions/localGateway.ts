@@ -11,6 +11,8 @@ import { functionsUrlOf, portsFrom } from '../stack/ports';
 export interface LocalCharge extends ChargeRequest {
   outcome: ChargeOutcome;
   refunded: boolean;
+  /** Until this instant the outcome is reported as pending. */
+  knownFrom?: number;
 }
 
 const NO_ACCOUNT: PayoutAccount = { status: 'not_set_up', payouts: [] };
@@ -44,10 +46,10 @@ export class LocalGateway implements PaymentGateway {
     return { providerRef: ref.id, clientSecret: ref.id };
   }
 
-  async confirm(providerRef: string) {
+  async confirm(providerRef: string): Promise<ChargeOutcome> {
     const charge = (await this.charges.doc(providerRef).get()).data();
     if (!charge) throw new Error(`No charge ${providerRef}`);
-    return charge.outcome;
+    return Date.now() < (charge.knownFrom ?? 0) ? { status: 'pending' } : charge.outcome;
   }
 
   cancelIntent(providerRef: string) {
@@ -71,13 +73,15 @@ export class LocalGateway implements PaymentGateway {
   }
 
   /** What the payment sheet does. As with real services, a declined charge takes another card. */
-  offerCard(clientSecret: string, outcome: ChargeOutcome) {
-    return this.decide(clientSecret, () => outcome);
+  offerCard(clientSecret: string, outcome: ChargeOutcome, bankTakes = 0) {
+    return this.decide(clientSecret, () => outcome, bankTakes);
   }
 
   /** What the payout page's first button does. */
   async linkBank(payeeId: string) {
-    await this.accounts.doc(payeeId).set({ ...(await this.payoutAccount(payeeId)), status: 'ready' });
+    await this.accounts
+      .doc(payeeId)
+      .set({ ...(await this.payoutAccount(payeeId)), status: 'ready' });
   }
 
   /** What a real service does on its own schedule: sends a ready account all that it holds for it. */
@@ -87,24 +91,33 @@ export class LocalGateway implements PaymentGateway {
       const account = (await transaction.get(ref)).data();
       if (account?.status !== 'ready') return;
       const charges = await transaction.get(this.charges.where('payeeId', '==', payeeId));
-      const sent = heldOf(charges.docs.map(charge => charge.data()), account.payouts).map(
-        (money): Payout => ({ ...money, id: ref.parent.doc().id, status: 'arrived', sentAt: Date.now() }),
-      );
+      const sent = heldOf(
+        charges.docs.map(charge => charge.data()),
+        account.payouts,
+      ).map((money): Payout => ({
+        ...money,
+        id: ref.parent.doc().id,
+        status: 'arrived',
+        sentAt: Date.now(),
+      }));
       transaction.update(ref, { payouts: [...sent, ...account.payouts] });
     });
   }
 
-  private decide(chargeId: string, next: (before: ChargeOutcome) => ChargeOutcome) {
+  private decide(chargeId: string, next: (before: ChargeOutcome) => ChargeOutcome, delay = 0) {
     const ref = this.charges.doc(chargeId);
     return this.db.firestore.runTransaction(async transaction => {
       const before = (await transaction.get(ref)).data()?.outcome;
-      if (before && !isFinal(before)) transaction.update(ref, { outcome: next(before) });
+      if (before && !isFinal(before))
+        transaction.update(ref, { outcome: next(before), knownFrom: Date.now() + delay });
     });
   }
 }
 
 function heldOf(charges: LocalCharge[], payouts: Payout[]): Money[] {
-  const taken = charges.filter(({ outcome, refunded }) => outcome.status === 'succeeded' && !refunded);
+  const taken = charges.filter(
+    ({ outcome, refunded }) => outcome.status === 'succeeded' && !refunded,
+  );
   const sent = payouts.map(({ amount, currency }) => ({ amount: -amount, currency }));
   return totalsOf([...taken, ...sent]).filter(({ amount }) => amount > 0);
 }
