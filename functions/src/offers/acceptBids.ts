@@ -7,6 +7,7 @@ import { personOf, type User } from '../../../domain/model/people';
 import { depositOf } from '../../../domain/money';
 import { isOutdated } from '../../../domain/offers';
 import { Refused } from '../../../domain/refusals';
+import { endBid } from '../bids/status';
 import type { CallerCommit, Handler } from '../core/handlers';
 import { enterStatus, recordStep } from '../engagements/moves';
 import { openDossier, type Dossier } from '../events/dossier';
@@ -39,6 +40,7 @@ export const acceptBids: Handler<'acceptBids'> = async (commit, { eventId, bids:
       if (!(error instanceof Refused)) throw error;
       throw new Refused(error.refusal.code, { values: { bidId: bid.id } });
     }
+    endBid(commit, bid, 'accepted');
     book(dossier, need, engagementFor(bid, provider.value, dossier, commit));
   });
 };
@@ -50,12 +52,6 @@ async function bookableProvider(commit: CallerCommit, bid: Bid, event: Event): P
 }
 
 function book(dossier: Dossier, need: PublishedNeed, engagement: Engagement): void {
-  const { commit } = dossier;
-  commit.update(commit.db.doc('bids', engagement.bidId), {
-    status: 'accepted',
-    counterPrice: null,
-    seenByOrganizer: true,
-  });
   need.status = 'filled';
   need.acceptedBidId = engagement.bidId;
   need.bidCount -= 1;
