@@ -31,6 +31,8 @@ export const REPORT_NOTE_MAX = 1000;
 
 export const displayName = text(2, PROFILE_LIMITS.name);
 
+export const aboutFields = { displayName, bio: text(0, PROFILE_LIMITS.bio), city: place };
+
 export const serviceFields = {
   category: oneOf(CATEGORIES),
   serviceRadiusKm: wholeNumber(1, PROFILE_LIMITS.radiusKm),
@@ -75,9 +77,7 @@ export const accountActions = {
     roles: ROLES,
     beforeSetup: true,
     input: v.strictObject({
-      displayName,
-      bio: text(0, PROFILE_LIMITS.bio),
-      city: place,
+      ...aboutFields,
       service: v.nullable(v.strictObject(serviceFields)),
     }),
   }),

@@ -1,4 +1,4 @@
-import { FieldValue, type Query } from 'firebase-admin/firestore';
+import type { Query } from 'firebase-admin/firestore';
 import { isUndelivered } from '../../../domain/eventEnding';
 import { LIVE_STATUSES } from '../../../domain/eventStatus';
 import type { Cancellation, Side } from '../../../domain/model/engagements';
@@ -14,6 +14,7 @@ import { openDossier } from '../events/dossier';
 import { eraseDraft } from '../events/drafts';
 import { cancelWholeEvent } from '../events/ending';
 import type { JobHandler } from '../jobs/kinds';
+import { dropInterest } from '../listings/setInterest';
 import { erasePicturesOf } from '../photos/erase';
 import { refreshPerson } from './copies';
 
@@ -70,10 +71,7 @@ async function eraseBelongings(backend: Backend, userId: string) {
   await commitEach(backend, drafts, eraseDraft);
 
   const interests = db.all('interests').where('seekerId', '==', userId);
-  await commitEach(backend, interests, (commit, { id, eventId }) => {
-    commit.delete(db.doc('interests', id));
-    commit.update(db.doc('events', eventId), { interestCount: FieldValue.increment(-1) });
-  });
+  await commitEach(backend, interests, dropInterest);
 
   const matches = db.all('matches').where('providerId', '==', userId);
   await commitEach(backend, matches, async (commit, { id, needId }) => {
@@ -104,7 +102,7 @@ async function commitEach<Doc>(
   }
 }
 
-async function eraseAll(backend: Backend, query: Query) {
+async function eraseAll<Doc>(backend: Backend, query: Query<Doc>) {
   for await (const page of pagesOf(query.select()))
     await fanOut(backend, page, ({ ref }, batch) => batch.delete(ref));
 }

@@ -34,6 +34,13 @@ export const COPIES_OF_A_PERSON: Copy[] = [
 export const refreshPerson: JobHandler<'refreshPerson'> = (backend, { userId }) =>
   refresh(backend, userId, COPIES_OF_A_PERSON);
 
+export const refreshReputation: JobHandler<'refreshReputation'> = (backend, { userId }) =>
+  refresh(
+    backend,
+    userId,
+    COPIES_OF_A_PERSON.filter(([, , copyOf]) => copyOf === bidderOf),
+  );
+
 /** Writes an account together with the public profile that follows from it. */
 export function saveUser(commit: Commit, user: User): void {
   commit.set(commit.db.doc('users', user.id), user);

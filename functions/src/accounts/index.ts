@@ -2,7 +2,7 @@ import type { Area } from '../core/handlers';
 import { report } from '../safety/reports';
 import { setBlocked } from '../safety/setBlocked';
 import { closeAccount } from './closeAccount';
-import { refreshPerson } from './copies';
+import { refreshPerson, refreshReputation } from './copies';
 import { removePhone, sendPhoneCode, tryPhoneCode } from './phone';
 import { saveProfile } from './saveProfile';
 import { signUp } from './signUp';
@@ -19,5 +19,5 @@ export const accounts = {
     signUp,
     tryPhoneCode,
   },
-  jobs: { closeAccount, refreshPerson },
+  jobs: { closeAccount, refreshPerson, refreshReputation },
 } satisfies Area;

@@ -84,5 +84,5 @@ function setPhone(commit: CallerCommit, phone: string | null) {
   const { db, user } = commit;
   commit.delete(phoneCodeOf(db, user.id));
   saveUser(commit, { ...user, phone });
-  enqueue(commit, 'refreshPerson', { userId: user.id });
+  enqueue(commit, 'refreshReputation', { userId: user.id });
 }

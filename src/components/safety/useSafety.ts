@@ -1,15 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { reportFields, type ReportTarget } from '../../../domain/actions/accounts';
 import type { Person } from '../../../domain/model/people';
-import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useLive } from '../../hooks/useLive';
 import { useMe } from '../../hooks/useMe';
 import { useSchemaForm, useSubmit } from '../../hooks/useSchemaForm';
-import { blockOf, report, setBlocked } from '../../services/api/safety';
-import { showToast } from '../../store/toast';
+import { blockOf, report } from '../../services/api/safety';
+import { useBlocking } from './useBlocking';
 
 export interface SafetyOptions {
   target: ReportTarget;
@@ -23,7 +21,6 @@ export interface SafetyOptions {
 const schema = () => v.object(reportFields);
 
 export function useSafety({ target, person, withMenu, onClose }: SafetyOptions) {
-  const { t } = useTranslation();
   const name = useFormat().name(person);
   const [step, goTo] = useState<'menu' | 'report' | 'sent' | 'block'>(withMenu ? 'menu' : 'report');
   const blocks = useLive(blockOf(useMe().id, person.id));
@@ -38,11 +35,6 @@ export function useSafety({ target, person, withMenu, onClose }: SafetyOptions) 
     goTo('sent');
   });
 
-  const changeBlock = async (blocked: boolean) => {
-    await setBlocked({ userId: person.id, blocked });
-    showToast(t(blocked ? 'safety.blocked' : 'safety.unblocked', { name }));
-    onClose();
-  };
   return {
     name,
     step,
@@ -50,8 +42,7 @@ export function useSafety({ target, person, withMenu, onClose }: SafetyOptions) 
     isBlocked: Boolean(blocks.data?.length),
     control: form.control,
     send,
-    block: useAction(() => changeBlock(true)),
-    unblock: useAction(() => changeBlock(false)),
+    ...useBlocking(person, onClose),
   };
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { currentPassword, email } from '../../../domain/credentials';
 import { ActionButton } from '../../components/ActionButton';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmailField, PasswordField } from '../../components/form/TextField';
 import { Column } from '../../components/Layout';
@@ -9,11 +10,12 @@ import { Pennants } from '../../components/Pennants';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useSchemaForm, useSubmit } from '../../hooks/useSchemaForm';
+import type { ScreenProps } from '../../navigation/params';
 import { signIn } from '../../services/api/auth';
 
 const schema = () => v.object({ email, password: currentPassword });
 
-export function SignIn() {
+export function SignIn({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const form = useSchemaForm({ schema, initial: { email: '', password: '' } });
   const submit = useSubmit(form, signIn);
@@ -35,6 +37,11 @@ export function SignIn() {
           onSubmitEditing={() => submit.run()}
         />
       </Card>
+      <Button
+        kind="plain"
+        label={t('auth.reset.link')}
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+      />
     </Screen>
   );
 }

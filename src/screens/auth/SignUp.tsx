@@ -8,6 +8,7 @@ import { useField } from '../../components/form/Field';
 import { EmailField, PasswordField, TextField } from '../../components/form/TextField';
 import { Screen } from '../../components/Screen';
 import { signOut } from '../../store/session';
+import { Agreement } from './Agreement';
 import { RoleCards } from './RoleCards';
 import { useSignUp } from './useSignUp';
 
@@ -40,6 +41,7 @@ export function SignUp() {
         )}
       </Card>
       <RoleCards {...role} />
+      <Agreement />
       {resuming && <Button kind="plain" label={t('auth.signOut')} onPress={signOut} />}
     </Screen>
   );

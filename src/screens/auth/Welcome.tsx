@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/params';
 import { SPACE } from '../../theme/tokens';
+import { LanguageChips } from '../account/LanguageChips';
 
 const STEPS = [
   { step: 'post', icon: 'calendar-star', tone: 'primary' },
@@ -31,6 +32,9 @@ export function Welcome({ navigation }: ScreenProps<'Welcome'>) {
         </>
       }
     >
+      <Row style={styles.languages}>
+        <LanguageChips />
+      </Row>
       <Column centred gap="m" style={styles.hero}>
         <Pennants width={240} />
         <Text role="heading" size="display">
@@ -55,5 +59,6 @@ export function Welcome({ navigation }: ScreenProps<'Welcome'>) {
 }
 
 const styles = StyleSheet.create({
+  languages: { justifyContent: 'flex-end' },
   hero: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.xl },
 });

@@ -14,7 +14,7 @@ import { useSignUpForm } from '../../store/signUpForm';
 /** Sign-up makes a sign-in, then an account. Interrupted between the two, it resumes at the second. */
 export function useSignUp() {
   const signedIn = useSession(state => state.accountId !== null);
-  const [resuming] = useState(signedIn);
+  const [resuming, setResuming] = useState(signedIn);
   useEffect(() => {
     useSignUpForm.setState({ open: true });
     return () => useSignUpForm.setState({ open: false });
@@ -32,7 +32,13 @@ export function useSignUp() {
   });
   const submit = useSubmit(form, async ({ displayName, role, ...credentials }) => {
     if (!signedIn) await createSignIn(credentials);
-    await signUp({ displayName, role, language: usePreferences.getState().language });
+    try {
+      await signUp({ displayName, role, language: usePreferences.getState().language });
+    } catch (error) {
+      // The e-mail and password are settled by now, so the form stops offering to change them.
+      setResuming(true);
+      throw error;
+    }
   });
   return { control: form.control, submit, resuming: resuming && signedIn };
 }
