@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { profileOf, type User } from '../../../domain/model/people';
+import type { User } from '../../../domain/model/people';
+import { saveUser } from '../accounts/copies';
 import type { Commit } from '../core/commit';
 import type { Handler } from '../core/handlers';
 import { enqueue } from '../jobs/enqueue';
@@ -13,6 +14,7 @@ export const setAvatar: Handler<'setAvatar'> = {
     const url = pictureUrl(createHash('sha256').update(call.user.id).update(base64).digest('hex'));
     if (call.user.avatarUrl === url) return;
     const original = await openPicture(base64);
+    // An empty commit spends the rate, so a caller who is past it costs no decoding.
     await call.transact(async () => {});
     const jpeg = await develop(original, 'thumbnail');
     await finishUpload(call, (commit, owner) => {
@@ -26,12 +28,8 @@ export const removeAvatar: Handler<'removeAvatar'> = async commit =>
   changeAvatar(commit, commit.user, null);
 
 function changeAvatar(commit: Commit, user: User, avatarUrl: string | null) {
-  const { db } = commit;
   if (user.avatarUrl === avatarUrl) return;
-  if (user.avatarUrl) commit.delete(pictureAt(db, user.avatarUrl));
-  commit.update(db.doc('users', user.id), { avatarUrl });
-  const profile = profileOf({ ...user, avatarUrl });
-  if (!profile) return;
-  commit.set(db.doc('profiles', user.id), profile);
+  if (user.avatarUrl) commit.delete(pictureAt(commit.db, user.avatarUrl));
+  saveUser(commit, { ...user, avatarUrl });
   enqueue(commit, 'refreshPerson', { userId: user.id });
 }

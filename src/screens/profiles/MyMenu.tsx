@@ -3,30 +3,48 @@ import { useTranslation } from 'react-i18next';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { useMe } from '../../hooks/useMe';
 
-const LINKS = [
-  { screen: 'EditProfile', icon: 'account-edit-outline', forBidders: false },
-  { screen: 'Calendar', icon: 'calendar-month-outline', forBidders: true },
-  { screen: 'BidTemplates', icon: 'file-document-multiple-outline', forBidders: true },
-  { screen: 'Earnings', icon: 'cash-multiple', forBidders: true },
-  { screen: 'Settings', icon: 'cog-outline', forBidders: false },
-] as const;
+const ICONS = {
+  EditProfile: 'account-edit-outline',
+  Settings: 'cog-outline',
+  Calendar: 'calendar-month-outline',
+  BidTemplates: 'file-document-multiple-outline',
+  Earnings: 'cash-multiple',
+} as const;
+
+function Link({ to }: { to: keyof typeof ICONS }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <MenuRow
+      icon={ICONS[to]}
+      title={t(`profiles.menu.${to}`)}
+      onPress={() => navigation.navigate(to)}
+    />
+  );
+}
 
 export function MyMenu() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { hasProviderProfile } = useMe();
+  const { id, hasProviderProfile } = useMe();
   return (
-    <MenuGroup>
-      {LINKS.filter(({ forBidders }) => hasProviderProfile || !forBidders).map(
-        ({ screen, icon }) => (
-          <MenuRow
-            key={screen}
-            icon={icon}
-            title={t(`profiles.menu.${screen}`)}
-            onPress={() => navigation.navigate(screen)}
-          />
-        ),
+    <>
+      <MenuGroup>
+        <MenuRow
+          icon={hasProviderProfile ? 'image-multiple-outline' : 'eye-outline'}
+          title={t(hasProviderProfile ? 'profiles.myPhotos' : 'common.viewProfile')}
+          onPress={() => navigation.navigate('Profile', { userId: id })}
+        />
+        <Link to="EditProfile" />
+        <Link to="Settings" />
+      </MenuGroup>
+      {hasProviderProfile && (
+        <MenuGroup caption={t('profiles.myWork')}>
+          <Link to="Calendar" />
+          <Link to="BidTemplates" />
+          <Link to="Earnings" />
+        </MenuGroup>
       )}
-    </MenuGroup>
+    </>
   );
 }

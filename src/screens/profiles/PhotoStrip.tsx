@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/Text';
 import { useLive } from '../../hooks/useLive';
 import { photosOf } from '../../services/api/photos';
-import { PhotoRow } from './PhotoRow';
+import { PhotoRow } from './photos/PhotoRow';
 
 /** A provider's newest photos in one line that fills its parent's width. They lead to the profile. */
 export function PhotoStrip({ userId, count }: { userId: string; count: number }) {

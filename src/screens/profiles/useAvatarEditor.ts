@@ -3,7 +3,7 @@ import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { isPassing } from '../../services/api/failures';
 import { removeAvatar, setAvatar } from '../../services/api/photos';
-import { checkPicture } from './checkPicture';
+import { checkPicture } from './photos/checkPicture';
 
 type Step = () => Promise<void>;
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { Photo } from '../../../domain/model/photos';
-import { Column, Row } from '../../components/Layout';
+import type { Photo } from '../../../../domain/model/photos';
+import { Column, Row } from '../../../components/Layout';
 import { Thumbnail } from './Thumbnail';
 
 interface Props {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { pictureFile } from '../../../domain/actions/photos';
-import { refusalOfRule, Refused } from '../../../domain/refusals';
+import { pictureFile } from '../../../../domain/actions/photos';
+import { refusalOfRule, Refused } from '../../../../domain/refusals';
 
 /** Refuses at once what the server would refuse by its size or kind, so it is never sent. */
 export function checkPicture(base64: string): string {

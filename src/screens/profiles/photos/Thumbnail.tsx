@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { Image, Pressable, StyleSheet } from 'react-native';
-import type { Photo } from '../../../domain/model/photos';
-import { addressOf } from '../../services/api/connection';
-import { themedStyles } from '../../theme/scheme';
-import { PRESSED, SPACE } from '../../theme/tokens';
+import type { Photo } from '../../../../domain/model/photos';
+import { addressOf } from '../../../services/api/connection';
+import { themedStyles } from '../../../theme/scheme';
+import { PRESSED, SPACE } from '../../../theme/tokens';
 
 interface Props {
   photo: Photo;
