@@ -49,6 +49,8 @@ export const templateFields = {
   terms: offerFields.terms,
 };
 
+export const capacityLimit = wholeNumber(1, PROVIDER_LIMITS.capacity);
+
 /** A calendar day, as YYYY-MM-DD. */
 const day = v.pipe(
   v.string(),
@@ -73,7 +75,7 @@ export const bidActions = {
   setPaused: action({ roles, input: v.strictObject({ paused: v.boolean() }) }),
   setCapacity: action({
     roles,
-    input: v.strictObject({ capacity: v.nullable(wholeNumber(1, PROVIDER_LIMITS.capacity)) }),
+    input: v.strictObject({ capacity: v.nullable(capacityLimit) }),
   }),
   setDaysBlocked: action({
     roles,
