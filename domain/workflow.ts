@@ -162,6 +162,13 @@ const ROWS = {
 
 export type Move = keyof typeof ROWS;
 
+/** The moves that one side can be waiting for the other to make. */
+export type OwedMove = {
+  [Name in Move]: (typeof ROWS)[Name] extends { optional: true } | { by: 'system'[] }
+    ? never
+    : Name;
+}[Move];
+
 /**
  * Everything that can be done to an engagement, most pressing first. The server's checks and the
  * app's buttons both come from these rows.
@@ -182,8 +189,8 @@ export function refusalOfMove(
   return waitsFor.find(hold => HOLDS[hold](engagement, actor, now)) ?? null;
 }
 
-export interface OfferedMove {
-  move: Move;
+export interface OfferedMove<Name extends Move = Move> {
+  move: Name;
   /** Why the button is disabled for now. */
   heldBy: keyof typeof HOLDS | null;
 }
@@ -197,7 +204,9 @@ export function movesFor(engagement: Engagement, side: Side, now: number): Offer
 
 /** The one action that fits this side now. */
 export const nextMove = (engagement: Engagement, side: Side, now: number) =>
-  movesFor(engagement, side, now).find(({ move }) => !WORKFLOW[move].optional) ?? null;
+  movesFor(engagement, side, now).find(
+    (offered): offered is OfferedMove<OwedMove> => !WORKFLOW[offered.move].optional,
+  ) ?? null;
 
 /** Ids of the parties who owe a step. A review stops being owed once reviews are revealed. */
 export function waitingOn(engagement: Engagement, now: number): string[] {
@@ -214,8 +223,12 @@ export const isLateCancellation = (engagement: Engagement, by: Actor, now: numbe
   engagement.status === 'confirmed' &&
   now >= (engagement.reconfirmFrom ?? engagement.event).startAt;
 
-/** Whoever withdraws or concedes a problem gives up the money that it was about. */
-export const refundFollows = (givingWay: Side) => givingWay === 'provider';
+/**
+ * Whether the organizer is refunded when one side gives way on an open problem. Withdrawing lets
+ * things go on as they were, and conceding hands the money to the reporter.
+ */
+export const refundFollows = ({ status, problem }: Engagement, givingWay: Side) =>
+  problem?.by === givingWay ? status === 'cancelled' : givingWay === 'provider';
 
 /** What becomes of the money paid on an engagement. */
 export function fateOfMoney(engagement: Engagement, now: number): 'stays' | 'held' | 'returns' {

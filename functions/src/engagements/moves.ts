@@ -1,5 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { isLive } from '../../../domain/eventStatus';
+import { isOngoing } from '../../../domain/eventStatus';
 import { linkTo } from '../../../domain/links';
 import {
   otherSide,
@@ -64,7 +64,7 @@ export function release(
 
   const { event, commit } = dossier;
   const need = dossier.need(engagement.needId);
-  const reopens = isLive(event) && !event.ended && commit.now < event.endAt;
+  const reopens = isOngoing(event, commit.now);
   need.status = reopens ? 'open' : 'closed';
   need.acceptedBidId = null;
   if (!reopens) return;
@@ -86,7 +86,7 @@ const ON_ENTERING: Partial<
   completed(commit, engagement) {
     const { id: engagementId, providerId } = engagement;
     commit.update(commit.db.doc('users', providerId), { completedCount: FieldValue.increment(1) });
-    enqueue(commit, 'refreshPerson', { userId: providerId });
+    enqueue(commit, 'refreshReputation', { userId: providerId });
     enqueue(commit, 'revealReviews', { engagementId }, reviewsShowAt(engagement));
   },
   cancelled(commit, { id: engagementId, paidAmount, refundHeldUntil }) {

@@ -31,7 +31,7 @@ function givingWay(move: 'withdrawProblem' | 'concedeProblem', how: Ending['how'
   return async (commit: CallerCommit, { engagementId }: { engagementId: string }) => {
     const { dossier, engagement, side } = await openOwnEngagement(commit, engagementId);
     makeMove(dossier, engagement, move, side);
-    endProblem(dossier, engagement, { how, refunded: refundFollows(side) });
+    endProblem(dossier, engagement, { how, refunded: refundFollows(engagement, side) });
   };
 }
 

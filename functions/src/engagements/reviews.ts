@@ -62,5 +62,5 @@ function reveal(commit: Commit, review: Review) {
     ratingSum: FieldValue.increment(review.stars),
     ratingCount: FieldValue.increment(1),
   });
-  enqueue(commit, 'refreshPerson', { userId: review.toId });
+  enqueue(commit, 'refreshReputation', { userId: review.toId });
 }

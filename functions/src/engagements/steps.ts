@@ -4,6 +4,7 @@ import { Refused } from '../../../domain/refusals';
 import { refusalOfMove, type Move } from '../../../domain/workflow';
 import type { CallerCommit, Handler } from '../core/handlers';
 import { openOwnEngagement } from '../events/dossier';
+import { claimSlot } from '../offers/capacity';
 import { engagementJob } from './engagementJob';
 import { applyMove, cancel, makeMove } from './moves';
 
@@ -19,6 +20,7 @@ export const reconfirm: Handler<'reconfirm'> = async (commit, { engagementId, ev
   const { dossier, engagement, side } = await openOwnEngagement(commit, engagementId);
   makeMove(dossier, engagement, 'reconfirm', side);
   if (eventRevision !== dossier.event.revision) throw new Refused('event_changed');
+  await claimSlot(commit, engagement.providerId, dossier.event);
   Object.assign(engagement, hoursAfterMove(engagement), { reconfirmFrom: null });
 };
 

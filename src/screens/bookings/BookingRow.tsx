@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dueOn } from '../../../domain/ledger';
+import { otherSide, partyId, type Engagement, type Side } from '../../../domain/model/engagements';
+import { hasOpenProblem, nextMove } from '../../../domain/workflow';
+import { Avatar } from '../../components/Avatar';
+import { ListCard } from '../../components/Card';
+import { Fact, FoldedAddress } from '../../components/Fact';
+import { Row } from '../../components/Layout';
+import { StatusPill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../hooks/useFormat';
+
+export const BookingRow = memo(function BookingRow({
+  engagement,
+  side,
+}: {
+  engagement: Engagement;
+  side: Side;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { id, event, category, status, price, currency, waitingOn } = engagement;
+  const other = engagement[otherSide(side)];
+  const now = Date.now();
+  const due = dueOn(engagement, now);
+  const owed = waitingOn.includes(partyId(engagement, side)) && nextMove(engagement, side, now);
+  return (
+    <ListCard
+      title={event.title}
+      subtitle={`${format.name(other)} · ${t(`common.categories.${category}`)}`}
+      leading={<Avatar person={other} />}
+      onPress={() => navigation.navigate('EngagementDetail', { engagementId: id })}
+    >
+      <Fact icon="calendar-outline">{format.when(event)}</Fact>
+      <FoldedAddress address={event.place.formattedAddress} />
+      {engagement.reconfirmFrom && side === 'organizer' && (
+        <Fact icon="calendar-sync-outline" tone="warning">
+          {t('bookings.change.title.organizer')}
+        </Fact>
+      )}
+      {hasOpenProblem(engagement) && (
+        <Fact icon="alert-outline" tone="error">
+          {t('bookings.row.problem')}
+        </Fact>
+      )}
+      {due?.kind === 'balance' && (
+        <Fact icon="cash-clock" tone="warning">
+          {t('bookings.row.balanceDue', { amount: format.money(due.amount, currency) })}
+        </Fact>
+      )}
+      {owed && (
+        <Fact icon="arrow-right-circle-outline" tone="primary">
+          {t('bookings.row.yourTurn', { move: t(`bookings.moves.${owed.move}`) })}
+        </Fact>
+      )}
+      <Row spread wrap>
+        <Text size="lead" weight="bold">
+          {format.money(price, currency)}
+        </Text>
+        <StatusPill status={status} />
+      </Row>
+    </ListCard>
+  );
+});
