@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { PRESSED, SPACE, TOUCH_TARGET } from '../../theme/tokens';
+
+interface Props {
+  ticked: boolean;
+  disabled?: boolean;
+  onPress(): void;
+  children: ReactNode;
+}
+
+/** A check box with whatever it chooses beside it. */
+export function Tick({ ticked, disabled, onPress, children }: Props) {
+  const blank = disabled ? 'minus-box-outline' : 'checkbox-blank-outline';
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={ticked}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.tick, pressed && PRESSED]}
+    >
+      <Icon
+        name={ticked ? 'checkbox-marked' : blank}
+        size={24}
+        colour={ticked ? 'primary' : 'quiet'}
+      />
+      {children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tick: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, minHeight: TOUCH_TARGET },
+});
