@@ -1,4 +1,4 @@
-import { isLive } from './eventStatus';
+import { isLive, isOngoing } from './eventStatus';
 import type { Event } from './model/events';
 
 const AHEAD = ['draft', 'open', 'booking', 'confirmed'] as const;
@@ -13,6 +13,10 @@ const GROUP_WIDTH = 1e13;
 
 export const groupOf = (event: Pick<Event, 'status' | 'ended'>): EventGroup =>
   isLive(event) && event.ended ? 'ended' : event.status;
+
+/** What an event's pill says. It goes by the clock, since the schedule can be minutes behind. */
+export const shownStatusOf = (event: Pick<Event, 'status' | 'ended' | 'endAt'>, now: number) =>
+  groupOf({ status: event.status, ended: !isOngoing(event, now) });
 
 /** The lowest and highest `listOrder` within a group. */
 export function boundsOf(group: EventGroup) {

@@ -1,5 +1,5 @@
 import type { Category } from '../roles';
-import type { Actor, Cancellation, EngagementStepKind } from './engagements';
+import type { Actor, Cancellation, Engagement, EngagementStepKind } from './engagements';
 import type { Person } from './people';
 import type { Place, Point } from './place';
 
@@ -96,6 +96,13 @@ export interface Need {
 export type PublishedNeed = Need & { event: EventBrief };
 
 export const isPublished = (need: Need | undefined): need is PublishedNeed => Boolean(need?.event);
+
+/** An event with its needs and its live engagements. */
+export interface EventRecords {
+  event: Event;
+  needs: Need[];
+  engagements: Engagement[];
+}
 
 export type EventStepKind =
   | 'published'

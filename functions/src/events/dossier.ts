@@ -1,16 +1,10 @@
 import { cloneDeep } from 'es-toolkit';
 import { sideOf, type Actor, type Engagement } from '../../../domain/model/engagements';
-import type { Event, Need, TimelineEntry } from '../../../domain/model/events';
+import type { Event, EventRecords, Need, TimelineEntry } from '../../../domain/model/events';
 import { Refused } from '../../../domain/refusals';
 import type { Commit } from '../core/commit';
 import type { CallerCommit } from '../core/handlers';
 import { settle } from './settle';
-
-export interface EventRecords {
-  event: Event;
-  needs: Need[];
-  engagements: Engagement[];
-}
 
 /**
  * An event with its needs and live engagements, open in one commit. Change the records in place:

@@ -1,0 +1,59 @@
+import type { TFunction } from 'i18next';
+import { isUndelivered, lapsesAtEnd } from '../../../../domain/eventEnding';
+import { pendingBidsOn } from '../../../../domain/eventImpact';
+import { settledOn } from '../../../../domain/ledger';
+import type { Engagement } from '../../../../domain/model/engagements';
+import type { EventRecords, Need } from '../../../../domain/model/events';
+import { totalsOf } from '../../../../domain/money';
+import { HOUR } from '../../../../domain/time';
+import { isLateCancellation, LATE_REFUND_HOLD } from '../../../../domain/workflow';
+import type { Format } from '../../../hooks/useFormat';
+
+interface Voice {
+  t: TFunction;
+  format: Format;
+}
+
+const prose = (...sentences: (string | false)[]) => sentences.filter(Boolean).join(' ');
+
+/** What cancelling an event does, with its refunds. */
+export function cancellingMeans({ needs, engagements }: EventRecords, voice: Voice): string {
+  const undelivered = engagements.filter(isUndelivered);
+  const count = engagements.length - undelivered.length;
+  return prose(
+    windingUp(needs, undelivered, voice),
+    count > 0 && voice.t('events.ending.deliveredStay', { count }),
+    voice.t('events.ending.final'),
+  );
+}
+
+/** What marking an event complete does. */
+export function completingMeans({ needs, engagements }: EventRecords, voice: Voice): string {
+  const lapsing = engagements.filter(lapsesAtEnd);
+  const count = engagements.filter(({ status }) => status !== 'completed').length - lapsing.length;
+  return prose(
+    count > 0 && voice.t('events.ending.completes', { count }),
+    needs.some(({ status }) => status === 'open') && voice.t('events.ending.needsClose'),
+    windingUp(needs, lapsing, voice),
+    voice.t('events.ending.final'),
+  );
+}
+
+function windingUp(needs: Need[], cancelled: Engagement[], { t, format }: Voice) {
+  const refundOf = (engagements: Engagement[]) =>
+    totalsOf(engagements.map(booked => ({ amount: settledOn(booked), currency: booked.currency })))
+      .filter(({ amount }) => amount > 0)
+      .map(({ amount, currency }) => format.money(amount, currency))
+      .join(' + ');
+  const refund = refundOf(cancelled);
+  const held = refundOf(
+    cancelled.filter(late => isLateCancellation(late, 'organizer', Date.now())),
+  );
+  const bids = pendingBidsOn(needs);
+  return prose(
+    bids > 0 && t('events.impact.expires', { count: bids }),
+    cancelled.length > 0 && t('events.ending.cancels', { count: cancelled.length }),
+    refund && t('events.ending.refund', { amount: refund }),
+    held && t('events.ending.held', { amount: held, hours: LATE_REFUND_HOLD / HOUR }),
+  );
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { DeleteDraftDialog } from '../DeleteDraftDialog';
+import { DraftButtons } from './DraftButtons';
+import { BasicsCard, BudgetCard, VisibilityCard } from './FactCards';
+import { NeedsCard } from './NeedsCard';
+import { PublishedNotice, SaveChanges } from './SaveChanges';
+import { usePlanForm, type Subject } from './usePlanForm';
+import { WhenAndWhereCard } from './WhenAndWhereCard';
+
+export function EventForm({ subject, onStartOver }: { subject: Subject; onStartOver?(): void }) {
+  const { t } = useTranslation();
+  const { eventId, plan, published } = subject;
+  const { form, purpose, editing } = usePlanForm(subject);
+  const [deleting, setDeleting] = useState(false);
+  const storedNeeds = editing?.needs ?? [];
+  const startOver = () => {
+    form.startOver();
+    onStartOver?.();
+  };
+
+  const footer = editing ? (
+    <SaveChanges form={form} records={editing} />
+  ) : (
+    <DraftButtons form={form} purpose={purpose} subject={subject} />
+  );
+  return (
+    <Screen footer={footer}>
+      {form.restored && (
+        <Notice icon="history" text={t('events.editor.restored')}>
+          <Button kind="outlined" label={t('events.editor.startOver')} onPress={startOver} />
+        </Notice>
+      )}
+      {editing && <PublishedNotice records={editing} />}
+      {published && !editing && <Notice tone="warning" text={t('events.editor.over')} />}
+      <BasicsCard control={form.control} />
+      <WhenAndWhereCard form={form} />
+      <BudgetCard
+        control={form.control}
+        lockedCurrency={
+          storedNeeds.some(need => need.hasBids) ? editing?.event.currency : undefined
+        }
+      />
+      <NeedsCard form={form} stored={storedNeeds} />
+      <VisibilityCard control={form.control} />
+      {plan && !published && (
+        <Button
+          kind="plain"
+          destructive
+          icon="delete-outline"
+          label={t('events.deleteDraft.label')}
+          onPress={() => setDeleting(true)}
+        />
+      )}
+      {deleting && <DeleteDraftDialog eventId={eventId} onClose={() => setDeleting(false)} />}
+    </Screen>
+  );
+}
