@@ -5,6 +5,7 @@ import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { deviceTimeZone } from '../../i18n/locale';
+import { SPACE } from '../../theme/tokens';
 
 const RECENT_DAYS = ['chat.today', 'chat.yesterday'] as const;
 
