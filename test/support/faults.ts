@@ -1,0 +1,45 @@
+import { runDueJobs } from '../../functions/src/jobs/runJobs';
+
+export class InjectedFault extends Error {}
+
+/**
+ * Makes one method of an adapter fail a number of `times`. With `when: 'after'` the service does
+ * the work and only its answer is lost. The result lists every call's arguments, and can `heal`.
+ */
+export function injectFault(
+  market,
+  adapterName,
+  method,
+  { times = Infinity, when = 'before' } = {},
+) {
+  const { adapters } = market.backend;
+  const adapter = adapters[adapterName];
+  const calls = [];
+  let left = times;
+  adapters[adapterName] = Object.assign(Object.create(adapter), {
+    async [method](...args) {
+      calls.push(args);
+      if (left <= 0) return adapter[method](...args);
+      left -= 1;
+      if (when === 'after') await adapter[method](...args);
+      throw new InjectedFault(`${adapterName}.${method} timed out`);
+    },
+  });
+  return { calls, heal: () => void (left = 0) };
+}
+
+/** The arguments of every call that one method of an adapter gets from now on. */
+export const callsTo = (market, adapterName, method) =>
+  injectFault(market, adapterName, method, { times: 0 }).calls;
+
+/** Lets time pass and runs the work that is due. It gives the number of jobs that an injected fault stopped. */
+export async function settleDespiteFaults(market, wait = 0) {
+  market.skew += wait;
+  let stopped = 0;
+  for (;;) {
+    const { ran, failures } = await runDueJobs(market.backend);
+    for (const failure of failures) if (!(failure instanceof InjectedFault)) throw failure;
+    stopped += failures.length;
+    if (ran === 0) return stopped;
+  }
+}
