@@ -67,10 +67,11 @@ service cloud.firestore {
 
     match /events/{eventId} {
       allow read: if isMe(resource.data.ownerId);
+    }
 
-      match /needs/{needId} {
-        allow read: if isMe(resource.data.ownerId);
-      }
+    // Needs lie under their event, and an organizer also lists their own across events.
+    match /{path=**}/needs/{needId} {
+      allow read: if isMe(resource.data.ownerId);
     }
 
     match /timeline/{entryId} {

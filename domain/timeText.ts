@@ -24,7 +24,7 @@ export function formatInstant(
 }
 
 /** A zone as "GMT+5:30". */
-function zoneLabel(offset: number): string {
+export function zoneLabel(offset: number): string {
   if (offset === 0) return 'GMT';
   const minutes = (Math.abs(offset) % HOUR) / MINUTE;
   const hours = Math.floor(Math.abs(offset) / HOUR);

@@ -12,6 +12,8 @@ interface ChipProps {
   role?: 'button' | 'radio' | 'checkbox';
   selected?: boolean;
   count?: number;
+  /** The count is only a lower bound. */
+  orMore?: boolean;
   icon?: IconName;
 }
 
@@ -21,6 +23,7 @@ export function Chip({
   role = 'button',
   selected = false,
   count,
+  orMore,
   icon,
 }: ChipProps) {
   const styles = useStyles();
@@ -44,7 +47,7 @@ export function Chip({
             centred
             style={styles.count}
           >
-            {count < COUNT_LIMIT ? count : `${COUNT_LIMIT - 1}+`}
+            {count < COUNT_LIMIT ? `${count}${orMore ? '+' : ''}` : `${COUNT_LIMIT - 1}+`}
           </Text>
         )}
       </View>
@@ -52,7 +55,9 @@ export function Chip({
   );
 }
 
-export type Choice<Value> = Pick<ChipProps, 'label' | 'count' | 'icon'> & { value: Value };
+export type Choice<Value> = Pick<ChipProps, 'label' | 'count' | 'orMore' | 'icon'> & {
+  value: Value;
+};
 
 interface ChipGroupProps<Value> {
   /** What a screen reader calls the group. */

@@ -59,7 +59,13 @@ function RowContent({ icon, title, subtitle, destructive }: RowProps) {
   );
 }
 
-export function MenuRow({ onPress, ...row }: RowProps & { onPress(): void }) {
+export function MenuRow({ onPress, ...row }: RowProps & { onPress?(): void }) {
+  if (!onPress)
+    return (
+      <View style={styles.row}>
+        <RowContent {...row} />
+      </View>
+    );
   return (
     <Pressable
       role="button"

@@ -5,6 +5,7 @@ import { Icon } from '../components/Icon';
 import { useMe } from '../hooks/useMe';
 import { useUnread } from '../hooks/useUnread';
 import type { TextKey } from '../i18n';
+import { usePush } from '../screens/notifications/usePush';
 import { usePalette } from '../theme/scheme';
 import type { IconName } from '../theme/symbols';
 import { FONTS, SPACE, TYPE } from '../theme/tokens';
@@ -32,6 +33,7 @@ export function RoleTabs() {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   const unread = useUnread();
+  usePush();
   return (
     <Tabs.Navigator
       screenOptions={{

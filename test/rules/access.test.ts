@@ -113,6 +113,11 @@ test.each(['needs', 'messages'])('nobody can search all %s at once', async name 
   expect(await whoCan(db => getDocs(collectionGroup(db, name)))).toEqual([]);
 });
 
+test('only an organizer can list their needs across events', async () => {
+  const theirs = db => query(collectionGroup(db, 'needs'), where('ownerId', '==', 'organizer'));
+  expect(await whoCan(db => getDocs(theirs(db)))).toEqual(['organizer']);
+});
+
 test('a new sign-in cannot write its own account, and so cannot choose its fields', async () => {
   const db = environment.authenticatedContext('newcomer').firestore();
   await expect(setDoc(doc(db, 'users/newcomer'), PEOPLE.stranger)).rejects.toMatchObject({
@@ -129,7 +134,7 @@ test.each([...LANGUAGES.map(language => ({ language })), { mutedTopics: [...PUSH
 );
 
 test('every collection in the rules is tested here, and the server’s own are not in the rules', () => {
-  const ruled = [...rules.matchAll(/match \/(\w+)\/\{\w+\} /g)].map(([, name]) => name);
+  const ruled = [...rules.matchAll(/\/(\w+)\/\{\w+\} \{/g)].map(([, name]) => name);
   const tested = new Set(DOCUMENTS.map(({ path }) => path.split('/').at(-2)));
   expect([...ruled, ...SERVER_ONLY].sort()).toEqual([...tested].sort());
 });

@@ -1,5 +1,6 @@
 import {
   collection,
+  collectionGroup,
   doc,
   getCountFromServer,
   limit,
@@ -57,11 +58,21 @@ export function documentAt<Doc>(path: string): Source<Doc | null> {
 export const documentIn = <Name extends keyof Collections>(name: Name, id: string) =>
   documentAt<Collections[Name]>(`${name}/${id}`);
 
+/** Starts a path that means every collection of one name. */
+export const ANYWHERE = '**/';
+
+function collectionAt(path: string): Query {
+  const { firestore } = connection();
+  return path.startsWith(ANYWHERE)
+    ? collectionGroup(firestore, path.slice(ANYWHERE.length))
+    : collection(firestore, path);
+}
+
 export function listAt<Row>(path: string, filters: Filter[], ...orders: Order[]): ListSource<Row> {
   const key = JSON.stringify([path, filters, orders]);
   const upTo = (count: number) =>
     query(
-      collection(connection().firestore, path),
+      collectionAt(path),
       ...filters.map(filter => where(...filter)),
       ...orders.map(order => orderBy(...order)),
       limit(count),
