@@ -1,7 +1,13 @@
 import { createBackend, createFunctions } from '../../functions/src/createFunctions';
-import { localAdapters } from './localAdapters';
 import { gatewayFunctions } from './gatewayFunctions';
+import { localAdapters } from './localAdapters';
+import { panelFunctions } from './panelFunctions';
 
 const backend = createBackend(localAdapters);
+const product = createFunctions(backend);
 
-module.exports = { ...createFunctions(backend), ...gatewayFunctions(backend) };
+module.exports = {
+  ...product,
+  ...gatewayFunctions(backend),
+  ...panelFunctions(backend, product.schedule),
+};

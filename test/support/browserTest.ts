@@ -20,6 +20,8 @@ export const test = base.extend({
     await provide(async (actor, options) => {
       const context = await browser.newContext(options);
       contexts.push(context);
+      // A push shows as a toast, which would cover whatever a test taps next.
+      await context.addInitScript(() => void (localStorage['denied/notifications'] ??= 'true'));
       const phone = new Phone(await context.newPage());
       phone.page.on('pageerror', error => errors.push(error.message));
       phone.page.on(

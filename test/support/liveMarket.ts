@@ -1,5 +1,5 @@
-import { expect } from '@playwright/test';
 import { bringForward } from '../../dev/functions/timeTravel';
+import { untilFollowedUp } from '../../dev/functions/untilFollowedUp';
 import { PROJECT_ID } from '../../dev/stack/ports';
 import { Market, townAt } from './market';
 
@@ -18,10 +18,8 @@ export class LiveMarket extends Market {
     return market;
   }
 
-  /** Waits for the trigger to finish the work that has been queued. */
-  async settle() {
-    const queued = async () => (await this.list('jobs', { timed: false })).map(({ kind }) => kind);
-    await expect.poll(queued, { intervals: [50], timeout: 30_000 }).toEqual([]);
+  settle() {
+    return untilFollowedUp(this.db);
   }
 
   async start(event) {

@@ -43,6 +43,8 @@ export class Phone {
   /** Starts the app afresh at a `bunting://` path. */
   open = path => this.page.goto(`/${path}`);
   setOffline = offline => this.page.context().setOffline(offline);
+  allow = permission =>
+    this.page.evaluate(name => localStorage.setItem(`denied/${name}`, 'false'), permission);
   deny = permission =>
     this.page.evaluate(name => localStorage.setItem(`denied/${name}`, 'true'), permission);
 

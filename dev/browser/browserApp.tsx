@@ -1,18 +1,24 @@
 import NetInfo from '@react-native-community/netinfo';
 import { browserLocalPersistence } from 'firebase/auth';
-import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
+import { signIn } from '../../src/services/api/auth';
 import { emulatorConnection } from '../app/emulatorConnection';
 import { localServices } from '../app/localServices';
+import { PASSWORD } from '../logins';
 import { portsFrom } from '../stack/ports';
 import { browserDevice } from './browserDevice';
+import { isDenied } from './permissions';
 
 // In Chromium, NetInfo listens only for a change in the kind of connection.
 for (const change of ['online', 'offline']) addEventListener(change, () => NetInfo.refresh());
 
+addEventListener('message', ({ origin, data }) => {
+  if (origin !== location.origin || !data?.signInAs) return;
+  history.replaceState(null, '', '/');
+  void signIn({ email: data.signInAs, password: PASSWORD });
+});
+
 const ports = portsFrom(Number(location.port));
 const connection = emulatorConnection(location.hostname, ports, browserLocalPersistence);
 
-createRoot(document.getElementById('root')!).render(
-  <App services={localServices(connection, browserDevice)} />,
-);
+export const element = <App services={localServices(connection, browserDevice, isDenied)} />;
