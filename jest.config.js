@@ -5,6 +5,29 @@ const onNode = {
   modulePathIgnorePatterns: ['<rootDir>/.dev', '<rootDir>/.cache'],
 };
 
+const SHIPPED_UNCOMPILED = [
+  '@?react-native',
+  '@react-navigation',
+  '@gluestack-',
+  '@legendapp',
+  '@expo/html-elements',
+  '@rnmapbox',
+  'standard-navigation',
+];
+
+const onPhone = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  testMatch: ['<rootDir>/test/phone/*.test.tsx'],
+  setupFiles: ['<rootDir>/test/phone/hermes.js', '<rootDir>/test/phone/nativeModules.js'],
+  transform: { '\\.(jsx|mjs)$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!${SHIPPED_UNCOMPILED.join('|')})(?!.*\\.mjs$)`],
+  // Firestore's React Native build talks through XMLHttpRequest, which Node lacks.
+  moduleNameMapper: { '^firebase/firestore$': require.resolve('@firebase/firestore') },
+  modulePathIgnorePatterns: onNode.modulePathIgnorePatterns,
+});
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -18,5 +41,7 @@ module.exports = {
       displayName: 'server',
       testMatch: ['<rootDir>/test/{server,rules,contracts}/**/*.test.ts'],
     },
+    onPhone('android'),
+    onPhone('ios'),
   ],
 };

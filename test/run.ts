@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { seedOnce } from '../dev/seed/seedOnce';
 import { onStop, runCommand } from '../dev/stack/command';
 import { pointAt, startEmulators } from '../dev/stack/emulators';
 import { DEV_PORT, portsFrom } from '../dev/stack/ports';
@@ -15,6 +16,7 @@ const SUITES = {
   unit: jest('unit'),
   server: jest('server'),
   browser: args => ['playwright', 'test', ...args],
+  phone: jest('android', 'ios'),
 };
 
 async function run(command) {
@@ -43,6 +45,7 @@ runCommand(async () => {
   } else if (suite !== 'unit') {
     const ports = portsFrom(Number(process.env.BUNTING_TEST_PORT ?? TEST_PORT));
     await startEmulators({ name: 'test', ports, portSetting: 'BUNTING_TEST_PORT' });
+    if (suite !== 'server') await seedOnce();
     if (suites.includes('browser')) await serveBuild(ports, '.dev/test/web');
   }
 

@@ -1,0 +1,35 @@
+// Only the native side of each library is replaced. Their JavaScript and the app's adapters run.
+const { NativeModules } = require('react-native');
+require('@rnmapbox/maps/setup-jest');
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+const picker = () => ({ open: jest.fn(), dismiss: jest.fn() });
+
+Object.assign(NativeModules, {
+  SourceCode: {
+    getConstants: () => ({ scriptURL: 'http://127.0.0.1:8081/dev/phone/index.bundle' }),
+  },
+  PermissionsAndroid: { checkPermission: async () => false },
+  ImagePicker: { launchImageLibrary: jest.fn() },
+  RNCDatePicker: picker(),
+  RNCTimePicker: picker(),
+  RNCMaterialDatePicker: picker(),
+  RNCMaterialTimePicker: picker(),
+  RNCGeolocation: {
+    setConfiguration: jest.fn(),
+    getCurrentPosition: jest.fn(),
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+  },
+  RNShare: { getConstants: () => ({}), open: jest.fn(), isBase64File: async () => true },
+});
