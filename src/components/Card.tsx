@@ -30,6 +30,8 @@ export function Card({ title, aside, children, style, ...props }: CardProps) {
 interface ListCardProps {
   title: string;
   subtitle?: string;
+  /** A picture above the head. */
+  cover?: ReactNode;
   /** An avatar or an icon disc. */
   leading?: ReactNode;
   /** A pill or a count. */
@@ -42,7 +44,15 @@ interface ListCardProps {
  * A row of a list. All of it can be tapped, but only its head is announced as a button, so that
  * screen readers still reach the controls inside it.
  */
-export function ListCard({ title, subtitle, leading, trailing, onPress, children }: ListCardProps) {
+export function ListCard({
+  title,
+  subtitle,
+  cover,
+  leading,
+  trailing,
+  onPress,
+  children,
+}: ListCardProps) {
   const styles = useStyles();
   return (
     <Pressable
@@ -52,6 +62,7 @@ export function ListCard({ title, subtitle, leading, trailing, onPress, children
       onPress={onPress}
       style={({ pressed }) => [styles.card, styles.row, pressed && PRESSED]}
     >
+      {cover}
       <Pressable
         role="button"
         onPress={onPress}

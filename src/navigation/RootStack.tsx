@@ -6,6 +6,7 @@ import { Screen } from '../components/Screen';
 import { Waiting } from '../components/Waiting';
 import { useLive } from '../hooks/useLive';
 import { MeContext } from '../hooks/useMe';
+import { useLanguageInStep } from '../screens/account/language';
 import { userById } from '../services/api/users';
 import { useSession } from '../store/session';
 import { useSignUpForm } from '../store/signUpForm';
@@ -27,6 +28,7 @@ export function RootStack() {
   const accountId = useSession(state => state.accountId);
   const signingUp = useSignUpForm(state => state.open);
   const account = useLive(accountId ? userById(accountId) : null);
+  useLanguageInStep(account.data ?? null);
 
   // The sign-up form stays up between creating the sign-in and writing the account.
   if (accountId && account.data === undefined && !signingUp)
