@@ -42,6 +42,8 @@ export interface User extends Person {
   hasProviderProfile: boolean;
   photoCount: number;
   albumCount: number;
+  /** The events that a seeker has marked, so that lists show hearts without reading interests. */
+  interestIds: string[];
   language: Language;
   pushToken: string | null;
   mutedTopics: PushTopic[];

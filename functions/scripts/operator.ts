@@ -3,7 +3,7 @@ import { createBackend } from '../src/createFunctions';
 import { COMMANDS } from '../src/operator/commands';
 
 const USAGE = [
-  'Usage: GCLOUD_PROJECT=PROJECT npm run operator -- COMMAND',
+  'Usage: GOOGLE_CLOUD_PROJECT=PROJECT npm run operator -- COMMAND',
   '',
   ...Object.entries(COMMANDS).map(
     ([name, { takes, help }]) => `  ${[name, ...takes].join(' ').padEnd(21)}${help}`,
@@ -25,7 +25,7 @@ const [name = '', ...args] = process.argv.slice(2).map(word => word.trim());
 const command = new Map(Object.entries(COMMANDS)).get(name);
 
 // The project is always named, so that a command never lands on whichever one is the default.
-if (command?.takes.length === args.length && process.env.GCLOUD_PROJECT) {
+if (command?.takes.length === args.length && process.env.GOOGLE_CLOUD_PROJECT) {
   // Refunds and mail are queued for the deployed functions, so no adapter is needed here.
   const backend = createBackend(() => ({}));
   command

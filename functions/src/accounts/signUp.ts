@@ -26,6 +26,7 @@ export const signUp: Handler<'signUp'> = {
       hasProviderProfile: false,
       photoCount: 0,
       albumCount: 0,
+      interestIds: [],
       pushToken: null,
       mutedTopics: [],
     });

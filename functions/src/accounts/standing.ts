@@ -23,6 +23,7 @@ const ERASED = {
   phone: null,
   pushToken: null,
   hasProviderProfile: false,
+  interestIds: [],
 } satisfies Partial<User>;
 
 /** Where a provider profile is kept. A suspension moves it out of reach of matching and clients. */

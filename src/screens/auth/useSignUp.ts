@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import * as v from 'valibot';
 import { displayName } from '../../../domain/actions/accounts';
@@ -20,6 +21,12 @@ export function useSignUp() {
     return () => useSignUpForm.setState({ open: false });
   }, []);
 
+  // A resumed form is alone on the stack, so signing out has no Welcome to fall back to.
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (resuming && !signedIn) navigation.reset({ routes: [{ name: 'Welcome' }] });
+  }, [resuming, signedIn, navigation]);
+
   const form = useSchemaForm({
     initial: { displayName: '', email: '', password: '', role: '' },
     schema: () =>
@@ -40,5 +47,5 @@ export function useSignUp() {
       throw error;
     }
   });
-  return { control: form.control, submit, resuming: resuming && signedIn };
+  return { control: form.control, submit, resuming };
 }
