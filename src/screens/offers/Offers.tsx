@@ -60,7 +60,7 @@ function OfferList({ need }: { need: PublishedNeed }) {
             {need.bidCount > 1 && (
               <Row spread wrap gap="none">
                 <Caption>{t('offers.count', { count: need.bidCount })}</Caption>
-                <ChipGroup
+                <ChipGroup<OfferOrder>
                   label={t('offers.sortBy')}
                   value={order}
                   onChange={setOrder}
