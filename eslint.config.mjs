@@ -22,7 +22,7 @@ const layer = (files, ...patterns) => ({
 });
 
 export default defineConfig(
-  { ignores: ['.cache', '.dev', 'android', 'ios', 'functions/lib', 'test-results'] },
+  { ignores: ['.cache', '.dev', 'android', 'build', 'ios', 'functions/lib', 'test-results'] },
   js.configs.recommended,
   typescript.configs.recommended,
   {

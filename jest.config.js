@@ -2,7 +2,7 @@ const onNode = {
   testEnvironment: 'node',
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: ['/node_modules/(?!(kdbush|geokdbush|tinyqueue)/)'],
-  modulePathIgnorePatterns: ['<rootDir>/.dev', '<rootDir>/.cache'],
+  modulePathIgnorePatterns: ['<rootDir>/.dev', '<rootDir>/.cache', '<rootDir>/build'],
 };
 
 const SHIPPED_UNCOMPILED = [

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import {
   copyFileSync,
   existsSync,
+  mkdirSync,
   mkdtempSync,
   openSync,
   readFileSync,
@@ -54,11 +55,13 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
   await requireFreePorts(host, ports, options.portSetting);
 
   const folder = path.join('.dev', name);
-  const source = path.join(folder, 'functions');
+  // The emulator does not notice edits inside a folder whose name starts with a dot.
+  const source = path.join('build', `${name}-functions`);
   const temporary = mkdtempSync(path.join(tmpdir(), 'bunting-'));
   const data = path.join(folder, 'data');
   const log = path.join(folder, 'emulators.log');
   onStop(() => rmSync(temporary, { recursive: true, force: true }));
+  mkdirSync(folder, { recursive: true });
   await buildFunctions(options, source);
 
   // The CLI takes the folder of its configuration file for the project's root.
