@@ -39,7 +39,7 @@ function settleStatus(dossier: Dossier) {
     commit.update(commit.db.doc('users', event.ownerId), {
       eventsCompleted: FieldValue.increment(1),
     });
-    enqueue(commit, 'refreshPerson', { userId: event.ownerId });
+    enqueue(commit, 'refreshReputation', { userId: event.ownerId });
   }
 }
 

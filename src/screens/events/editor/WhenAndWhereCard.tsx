@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { venueTimeToInstant } from '../../../../domain/time';
+import { offsetAt, venueTimeToInstant } from '../../../../domain/time';
+import { zoneLabel } from '../../../../domain/timeText';
 import { Card } from '../../../components/Card';
 import { Fact } from '../../../components/Fact';
 import { DateTimeField } from '../../../components/form/DateTimeField';
@@ -51,7 +52,7 @@ function VenueZone({ control }: { control: PlanControl }) {
     place && start?.ok
       ? t('events.editor.venueZone', {
           city: place.city,
-          zone: place.timeZone,
+          zone: zoneLabel(offsetAt(start.epochMs, place.timeZone)),
         })
       : t('events.editor.venueTime');
   return (

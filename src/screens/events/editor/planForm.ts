@@ -80,22 +80,23 @@ export function planSchema(
     ...needFields,
     budgetCap: typedAmount(needFields.budgetCap, values.currency, locale),
   });
-  return v.pipe(
-    v.object({
-      ...eventFields,
-      startAt: typedTime(eventFields.startAt, zoneOf(values)),
-      endAt: typedTime(eventFields.endAt, zoneOf(values)),
-      guestCount: typedCount(eventFields.guestCount),
-      budget: typedAmount(eventFields.budget, values.currency, locale),
-      needs: listOf(need, EVENT_LIMITS.needs),
-    }),
-    v.rawCheck(({ dataset: { value }, addIssue }) => {
-      for (const { code, field } of faultsIn(value as EventPlan)) {
-        const step = { type: 'unknown', origin: 'value', input: value, key: field, value } as const;
-        addIssue({ message: rule(code), path: [step] });
-      }
-    }),
-  );
+  const eachField = v.object({
+    ...eventFields,
+    startAt: typedTime(eventFields.startAt, zoneOf(values)),
+    endAt: typedTime(eventFields.endAt, zoneOf(values)),
+    guestCount: typedCount(eventFields.guestCount),
+    budget: typedAmount(eventFields.budget, values.currency, locale),
+    needs: listOf(need, EVENT_LIMITS.needs),
+  });
+  const acrossFields = v.rawCheck<EventPlan>(({ dataset: { value }, addIssue }) => {
+    for (const { code, field } of faultsIn(value as EventPlan)) {
+      const step = { type: 'unknown', origin: 'value', input: value, key: field, value } as const;
+      addIssue({ message: rule(code), path: [step] });
+    }
+  });
+  // A field stops at its first error, but the plan as a whole goes on to the second check.
+  const schema = v.pipe(v.config(eachField, { abortPipeEarly: true }), acrossFields);
+  return v.config(schema, { abortPipeEarly: false });
 }
 
 /** The end that keeps an event's length on the wall clock when its start moves. */
