@@ -42,8 +42,8 @@ export type Colour = keyof Palette;
 /** The colours that reach 4.5:1 on the page, on a card, and on their own tint over a card. */
 export type Tone = 'primary' | 'secondary' | 'success' | 'warning' | 'error' | 'quiet';
 
-/** A colour at 12.5%. */
-export const tintOf = (colour: string) => `${colour}20`;
+/** A colour at 12%. */
+export const tintOf = (colour: string) => `${colour}1E`;
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 export const RADIUS = { card: 12, chip: 20, dialog: 20 };
