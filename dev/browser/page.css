@@ -36,3 +36,8 @@ body {
   display: flex;
   flex-direction: column;
 }
+
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
