@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { browserLocalPersistence } from 'firebase/auth';
 import { App } from '../../src/App';
 import { signIn } from '../../src/services/api/auth';
+import { connect } from '../../src/services/api/connection';
 import { emulatorConnection } from '../app/emulatorConnection';
 import { localServices } from '../app/localServices';
 import { PASSWORD } from '../logins';
@@ -20,5 +21,7 @@ addEventListener('message', ({ origin, data }) => {
 
 const ports = portsFrom(Number(location.port));
 const connection = emulatorConnection(location.hostname, ports, browserLocalPersistence);
+connect(connection);
+parent.postMessage('loaded');
 
 export const element = <App services={localServices(connection, browserDevice, isDenied)} />;

@@ -40,7 +40,7 @@ interface EmulatorOptions {
 /** Points firebase-admin, in this process and its children, at a stack's emulators. */
 export function pointAt(ports: Ports): void {
   Object.assign(process.env, {
-    BUNTING_STACK_PORT: String(ports.web),
+    BUNTING_PORT: String(ports.web),
     GCLOUD_PROJECT: PROJECT_ID,
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}`,
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${ports.auth}`,

@@ -75,6 +75,8 @@ export class Phone {
     await this.page.route(`${origin}/**`, async route =>
       route.fulfill({ response: await route.fetch() }),
     );
+    // Chromium no longer counts a page served this way as local, so reaching the emulators needs leave.
+    await this.page.context().grantPermissions(['local-network-access'], { origin });
     await this.setOffline(true);
     await this.page.reload();
   }

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ROLES } from '../../../domain/roles';
 import common from '../../../src/i18n/locales/en/common.json';
 import { PASSWORD, seededEmail } from '../../logins';
@@ -12,12 +12,20 @@ import './workbench.css';
 function Workbench() {
   const phone = useRef<HTMLIFrameElement>(null);
   const panel = usePanel();
+  const [appLoaded, setAppLoaded] = useState(false);
+  useEffect(() => {
+    const listener = ({ data }: MessageEvent) => data === 'loaded' && setAppLoaded(true);
+    addEventListener('message', listener);
+    return () => removeEventListener('message', listener);
+  }, []);
+
   const logins = (wanted: boolean) =>
     Object.entries(CAST)
       .filter(([login]) => ROLES.some(role => role === login) === wanted)
       .map(([login, { role, name }]) => (
         <button
           key={login}
+          disabled={!appLoaded}
           onClick={() =>
             phone.current?.contentWindow?.postMessage({ signInAs: seededEmail(login) })
           }
