@@ -3,6 +3,8 @@ import { RATES } from '../../domain/rates';
 import { market, outcomeOf } from '../support/serverTest';
 import { codeSentTo } from '../support/texts';
 
+jest.mock('firebase-functions/logger');
+
 const NUMBER = '+15125550142';
 
 let vendor;

@@ -4,11 +4,10 @@ import { saveUser } from '../accounts/copies';
 import { serviceOf } from '../accounts/standing';
 import type { Backend } from '../core/backend';
 import { transact, type Commit } from '../core/commit';
-import { pagesOf } from '../core/database';
-import { fanOut } from '../core/fanOut';
 import { openEvent } from '../events/dossier';
 import { cancelWholeEvent } from '../events/ending';
 import { enqueue } from '../jobs/enqueue';
+import { syncInterests } from '../listings/syncInterests';
 import { erasePhoto } from '../photos/erase';
 import { pictureAt } from '../photos/pictures';
 import type { Report } from '../safety/reports';
@@ -37,19 +36,21 @@ export async function removeContent(backend: Backend, { target, authorId }: Repo
   }
 }
 
+/** The words go first, because a cancelled booking and an interest keep the event as it last stood. */
 async function takeDownEvent(backend: Backend, eventId: string, title: string) {
-  // An interest keeps the last listing that was public, so cancelling alone would leave it showing.
-  for await (const page of pagesOf(backend.db.all('interests').where('eventId', '==', eventId))) {
-    await fanOut(backend, page, ({ ref }, batch) =>
-      batch.update(ref, { 'listing.title': title, 'listing.description': '' }),
-    );
-  }
   await transact(backend, async commit => {
-    const dossier = await openEvent(commit, eventId);
-    Object.assign(dossier.event, { title, description: '' });
-    for (const need of dossier.needs) need.note = '';
-    cancelWholeEvent(dossier, { by: 'system', reason: 'content_removed', note: '' });
+    const { event, needs } = await openEvent(commit, eventId);
+    Object.assign(event, { title, description: '' });
+    for (const need of needs) need.note = '';
   });
+  await syncInterests(backend, { eventId });
+  await transact(backend, async commit =>
+    cancelWholeEvent(await openEvent(commit, eventId), {
+      by: 'system',
+      reason: 'content_removed',
+      note: '',
+    }),
+  );
 }
 
 async function strikeMessage(commit: Commit, bidId: string, messageId: string, text: string) {
