@@ -44,6 +44,8 @@ export interface User extends Person {
   albumCount: number;
   /** The events that a seeker has marked, so that lists show hearts without reading interests. */
   interestIds: string[];
+  /** The people whom this account has blocked, so that screens need not read `blocks`. */
+  blockedIds: string[];
   language: Language;
   pushToken: string | null;
   mutedTopics: PushTopic[];

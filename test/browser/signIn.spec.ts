@@ -6,11 +6,21 @@ test('a failed sign-in gives its reason and keeps the form; a session survives a
 }) => {
   const owner = await market.join('owner');
   const phone = await phoneOf();
+  await phone.sees('Pick the best offers.');
   await phone.inspect('welcome');
   await phone.tap('Create account');
   await phone.tap('Create account');
   await phone.sees('Choose one.');
   await phone.inspect('sign-up-errors');
+  await phone.fill({
+    'Display name': 'Olive Hart',
+    'E-mail': owner.email,
+    Password: 'a second try',
+  });
+  await phone.choose('Event owner');
+  await phone.tap('Create account');
+  await phone.sees('That e-mail already has an account.');
+  await expect(phone.button('Terms of service')).toBeVisible();
   await phone.back();
 
   await phone.signIn(` ${owner.email.toUpperCase()} `, 'not the password');

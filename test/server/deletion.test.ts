@@ -110,7 +110,9 @@ test("a seeker's deletion takes back their interest and their blocks", async () 
   const seeker = await market.join('seeker');
   await seeker.call('setInterest', { eventId: event.id, interested: true });
   await seeker.call('setBlocked', { userId: organizer.id, blocked: true });
+  await organizer.call('setBlocked', { userId: seeker.id, blocked: true });
   await leave(seeker);
+  expect((await market.get('users', organizer.id)).blockedIds).toEqual([]);
   expect(await market.list('interests')).toEqual([]);
   expect(await market.list('blocks')).toEqual([]);
   expect(await market.get('events', event.id)).toMatchObject({ interestCount: 0 });

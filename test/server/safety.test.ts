@@ -101,5 +101,8 @@ describe('a block', () => {
     const [block] = await market.list('blocks');
     await setBlocked(seeker, owner);
     expect(await market.list('blocks')).toEqual([block]);
+    expect((await market.get('users', seeker.id)).blockedIds).toEqual([owner.id]);
+    await setBlocked(seeker, owner, false);
+    expect((await market.get('users', seeker.id)).blockedIds).toEqual([]);
   });
 });

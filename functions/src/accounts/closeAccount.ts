@@ -1,4 +1,4 @@
-import type { Query } from 'firebase-admin/firestore';
+import { FieldValue, type Query } from 'firebase-admin/firestore';
 import { isUndelivered } from '../../../domain/eventEnding';
 import { LIVE_STATUSES } from '../../../domain/eventStatus';
 import type { Cancellation, Side } from '../../../domain/model/engagements';
@@ -80,9 +80,14 @@ async function eraseBelongings(backend: Backend, userId: string) {
     if (reach) commit.update(db.need(needId), { reach: reach - 1 });
   });
 
+  const blocks = db.all('blocks').where('userIds', 'array-contains', userId);
+  await commitEach(backend, blocks, (commit, { id, blockerId }) => {
+    commit.delete(db.doc('blocks', id));
+    commit.update(db.doc('users', blockerId), { blockedIds: FieldValue.arrayRemove(userId) });
+  });
+
   await eraseAll(backend, db.all('notifications').where('userId', '==', userId));
   await eraseAll(backend, db.all('threads').where('userId', '==', userId));
-  await eraseAll(backend, db.all('blocks').where('userIds', 'array-contains', userId));
   await erasePicturesOf(backend, userId);
 }
 

@@ -27,6 +27,7 @@ export const signUp: Handler<'signUp'> = {
       photoCount: 0,
       albumCount: 0,
       interestIds: [],
+      blockedIds: [],
       pushToken: null,
       mutedTopics: [],
     });

@@ -24,6 +24,7 @@ const ERASED = {
   pushToken: null,
   hasProviderProfile: false,
   interestIds: [],
+  blockedIds: [],
 } satisfies Partial<User>;
 
 /** Where a provider profile is kept. A suspension moves it out of reach of matching and clients. */

@@ -6,6 +6,8 @@ import { withdraw } from '../bids/withdrawBid';
 import type { CallerCommit, Handler } from '../core/handlers';
 import { enqueue } from '../jobs/enqueue';
 
+const BLOCKS_MAX = 1000;
+
 /** Bookings are left as they are: ending one moves money, so it stays a choice of its own. */
 export const setBlocked: Handler<'setBlocked'> = async (commit, { userId, blocked }) => {
   const { db, user } = commit;
@@ -15,6 +17,9 @@ export const setBlocked: Handler<'setBlocked'> = async (commit, { userId, blocke
   if (Boolean(existing) === blocked) return;
   if (!other || other.deleted) throw new Refused('not_found');
 
+  const rest = user.blockedIds.filter(id => id !== userId);
+  if (rest.length >= BLOCKS_MAX) throw new Refused('too_many', { values: { limit: BLOCKS_MAX } });
+  commit.update(db.doc('users', user.id), { blockedIds: blocked ? [...rest, userId] : rest });
   if (blocked) {
     const between = { blockerId: user.id, userIds: [user.id, userId], blocked: personOf(other) };
     commit.set(ref, { ...between, id: ref.id, createdAt: commit.now });

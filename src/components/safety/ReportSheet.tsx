@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { REPORT_NOTE_MAX, REPORT_REASONS } from '../../../domain/actions/accounts';
+import { useMe } from '../../hooks/useMe';
 import { ActionButton } from '../ActionButton';
 import { Button } from '../Button';
 import { Fact } from '../Fact';
@@ -58,10 +59,7 @@ export function ReportSheet(options: SafetyOptions) {
           onClose={onClose}
           footer={<ActionButton destructive label={t('safety.block')} action={safety.block} />}
         >
-          <Fact icon="message-off-outline">{t('safety.blockEffects.contact')}</Fact>
-          <Fact icon="tag-off-outline">{t('safety.blockEffects.bids')}</Fact>
-          <Fact icon="calendar-check-outline">{t('safety.blockEffects.bookings')}</Fact>
-          <Fact icon="cog-outline">{t('safety.blockEffects.undo')}</Fact>
+          <BlockEffects />
         </Sheet>
       );
   }
@@ -117,6 +115,25 @@ function ReportFields({ safety: { control, name } }: { safety: Safety }) {
         multiline
         max={REPORT_NOTE_MAX}
       />
+    </>
+  );
+}
+
+function BlockEffects() {
+  const { t } = useTranslation();
+  const { role } = useMe();
+  return (
+    <>
+      {role === 'seeker' ? (
+        <Fact icon="eye-off-outline">{t('safety.blockEffects.events')}</Fact>
+      ) : (
+        <>
+          <Fact icon="message-off-outline">{t('safety.blockEffects.contact')}</Fact>
+          <Fact icon="tag-off-outline">{t('safety.blockEffects.bids')}</Fact>
+          <Fact icon="calendar-check-outline">{t('safety.blockEffects.bookings')}</Fact>
+        </>
+      )}
+      <Fact icon="cog-outline">{t('safety.blockEffects.undo')}</Fact>
     </>
   );
 }

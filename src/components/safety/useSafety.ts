@@ -3,10 +3,9 @@ import * as v from 'valibot';
 import { reportFields, type ReportTarget } from '../../../domain/actions/accounts';
 import type { Person } from '../../../domain/model/people';
 import { useFormat } from '../../hooks/useFormat';
-import { useLive } from '../../hooks/useLive';
 import { useMe } from '../../hooks/useMe';
 import { useSchemaForm, useSubmit } from '../../hooks/useSchemaForm';
-import { blockOf, report } from '../../services/api/safety';
+import { report } from '../../services/api/safety';
 import { useBlocking } from './useBlocking';
 
 export interface SafetyOptions {
@@ -23,7 +22,7 @@ const schema = () => v.object(reportFields);
 export function useSafety({ target, person, withMenu, onClose }: SafetyOptions) {
   const name = useFormat().name(person);
   const [step, goTo] = useState<'menu' | 'report' | 'sent' | 'block'>(withMenu ? 'menu' : 'report');
-  const blocks = useLive(blockOf(useMe().id, person.id));
+  const isBlocked = useMe().blockedIds.includes(person.id);
 
   const form = useSchemaForm({
     schema,
@@ -39,7 +38,7 @@ export function useSafety({ target, person, withMenu, onClose }: SafetyOptions) 
     name,
     step,
     goTo,
-    isBlocked: Boolean(blocks.data?.length),
+    isBlocked,
     control: form.control,
     send,
     ...useBlocking(person, onClose),

@@ -9,7 +9,7 @@ import {
   updatePassword,
 } from 'firebase/auth';
 import type { Language } from '../../../domain/model/people';
-import { Refused } from '../../../domain/refusals';
+import { Refused, type RefusalCode } from '../../../domain/refusals';
 import { connection } from './connection';
 import { inTime, refusalOf } from './failures';
 
@@ -18,11 +18,22 @@ export interface Credentials {
   password: string;
 }
 
+const FIELD_AT_FAULT: Partial<Record<RefusalCode, keyof Credentials>> = {
+  email_taken: 'email',
+  email_invalid: 'email',
+  password_weak: 'password',
+};
+
 export const watchSignIn = (listener: (accountId: string | null) => void) =>
   onAuthStateChanged(connection().auth, account => listener(account?.uid ?? null));
 
 export async function createSignIn({ email, password }: Credentials): Promise<void> {
-  await inTime(createUserWithEmailAndPassword(connection().auth, email, password));
+  try {
+    await inTime(createUserWithEmailAndPassword(connection().auth, email, password));
+  } catch (error) {
+    const { code } = refusalOf(error);
+    throw new Refused(code, { field: FIELD_AT_FAULT[code] });
+  }
 }
 
 export async function signIn({ email, password }: Credentials): Promise<void> {
