@@ -13,6 +13,7 @@ const SOURCES = [
   'functions/scripts/places/areas.ts',
   'functions/scripts/places/geoNames.ts',
   'functions/scripts/places/names.ts',
+  'functions/scripts/places/recode.ts',
   'functions/scripts/places/towns.ts',
   'functions/src/places/columns.ts',
   'functions/src/places/gazetteer.ts',

@@ -53,7 +53,11 @@ const countryNamesIn = memoize(
 export function areasByCode(): Map<string, AreaRecord> {
   const areas = new Map<string, AreaRecord>();
   const add = (code: string, label: string, other: string[]) =>
-    areas.set(code, { label, names: namesOf({ main: [label], other }) });
+    areas.set(code, {
+      label,
+      isCountry: !code.includes('.'),
+      names: namesOf({ main: [label], other }),
+    });
 
   for (const { iso2, iso3, name, native, alias = [], languages } of getCountryDataList()) {
     const translations = [...WIDESPREAD_LANGUAGES, ...languages].map(

@@ -25,3 +25,5 @@ export function readGeoNames() {
     };
   });
 }
+
+export type GeoName = ReturnType<typeof readGeoNames>[number];

@@ -1,12 +1,13 @@
-import { countBy } from 'es-toolkit';
+import { countBy, uniq } from 'es-toolkit';
 import { Gazetteer, type AreaRecord, type TownRecord } from '../../src/places/gazetteer';
 import { areasByCode } from './areas';
-import { readGeoNames } from './geoNames';
+import { readGeoNames, type GeoName } from './geoNames';
 import { initialsOf, namesOf } from './names';
+import { withAreaCodes } from './recode';
 
 /** GeoNames' codes for historical, abandoned and destroyed places. */
 const GONE = ['PPLH', 'PPLQ', 'PPLW'];
-const UNKNOWN_AREA: AreaRecord = { label: '', names: [] };
+const UNKNOWN_AREA: AreaRecord = { label: '', names: [], isCountry: false };
 /** Stands in for a population that GeoNames does not know. */
 const FEWEST_PEOPLE = 300;
 
@@ -14,41 +15,41 @@ const FEWEST_PEOPLE = 300;
 const renownOf = (population: number, spellings: number) =>
   Math.log10(Math.max(population, FEWEST_PEOPLE)) + Math.log10(1 + spellings) / 2;
 
+function namesOfTown({ name, asciiName, spellings }: GeoName) {
+  const isAirportCode = (spelling: string) =>
+    /^[A-Z]{3}$/.test(spelling) && spelling !== initialsOf(name);
+  const withoutCity = spellings.filter(spelling => `${spelling} City` === name);
+  return namesOf({
+    main: uniq([name, asciiName, ...withoutCity]),
+    other: spellings.filter(spelling => !isAirportCode(spelling)),
+    codes: spellings.filter(isAirportCode),
+  });
+}
+
 /** Writes the index of GeoNames' towns into a folder. */
 export function writeTowns(folder: string): void {
-  const rows = readGeoNames().filter(({ featureCode }) => !GONE.includes(featureCode));
+  const coded = withAreaCodes(readGeoNames().filter(row => !GONE.includes(row.featureCode)));
   const areas = new Map([['', UNKNOWN_AREA], ...areasByCode()]);
   const positions = new Map([...areas.keys()].map((code, position) => [code, position]));
-  const areaAt = (...codes: unknown[]) => positions.get(codes.join('.')) ?? 0;
-  const nameInRegion = (row: (typeof rows)[number]) =>
-    [row.name, row.regionCode, row.countryCode].join();
-  const namesakes = countBy(rows, nameInRegion);
+  const areaAt = (code: string) => positions.get(code) ?? 0;
+  const namesakes = countBy(coded, ({ row, region }) => `${region} ${row.name}`);
 
-  const towns = rows.map((row): TownRecord => {
-    const { name, countryCode, regionCode, countyCode, population, spellings } = row;
-    const isAirportCode = (spelling: string) =>
-      /^[A-Z]{3}$/.test(spelling) && spelling !== initialsOf(name);
-    return {
-      placeId: row.id,
-      city: name,
-      countryCode,
-      timeZone: row.timeZone,
-      lat: row.lat,
-      lng: row.lng,
-      names: namesOf({
-        main: [...new Set([name, row.asciiName])],
-        other: spellings.filter(spelling => !isAirportCode(spelling)),
-        codes: spellings.filter(isAirportCode),
-      }),
-      population,
-      renown: renownOf(population, spellings.length),
-      areas: [
-        areaAt(countryCode, regionCode, countyCode),
-        areaAt(countryCode, regionCode),
-        areaAt(countryCode),
-      ],
-      needsCounty: namesakes[nameInRegion(row)]! > 1,
-    };
-  });
+  const towns = coded.map(({ row, region, county }): TownRecord => ({
+    placeId: row.id,
+    city: row.name,
+    countryCode: row.countryCode,
+    timeZone: row.timeZone,
+    lat: row.lat,
+    lng: row.lng,
+    names: namesOfTown(row),
+    population: row.population,
+    renown: renownOf(row.population, row.spellings.length),
+    areas: [
+      areaAt(county.startsWith(`${region}.`) ? county : ''),
+      areaAt(region),
+      areaAt(row.countryCode),
+    ],
+    needsCounty: namesakes[`${region} ${row.name}`]! > 1,
+  }));
   Gazetteer.write(folder, towns, [...areas.values()]);
 }

@@ -21,15 +21,14 @@ export const setInterest: Handler<'setInterest'> = async (commit, { eventId, int
     state: 'listed',
     createdAt: now,
   });
-  addToCount(commit, eventId, 1);
+  commit.update(db.doc('events', eventId), { interestCount: FieldValue.increment(1) });
+  commit.update(db.doc('users', user.id), { interestIds: FieldValue.arrayUnion(eventId) });
 };
 
 /** Removes an interest that has been read in this commit. */
-export function dropInterest(commit: Commit, { id, eventId }: Interest): void {
-  commit.delete(commit.db.doc('interests', id));
-  addToCount(commit, eventId, -1);
-}
-
-function addToCount(commit: Commit, eventId: string, change: number) {
-  commit.update(commit.db.doc('events', eventId), { interestCount: FieldValue.increment(change) });
+export function dropInterest(commit: Commit, { id, eventId, seekerId }: Interest): void {
+  const { db } = commit;
+  commit.delete(db.doc('interests', id));
+  commit.update(db.doc('events', eventId), { interestCount: FieldValue.increment(-1) });
+  commit.update(db.doc('users', seekerId), { interestIds: FieldValue.arrayRemove(eventId) });
 }

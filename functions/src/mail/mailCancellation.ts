@@ -6,15 +6,26 @@ import { fateOfMoney } from '../../../domain/workflow';
 import type { JobHandler } from '../jobs/kinds';
 import { correspondenceOn, mailParty } from './mailParty';
 
-export const mailCancellation: JobHandler<'mailCancellation'> = async (backend, { engagementId }) => {
+export const mailCancellation: JobHandler<'mailCancellation'> = async (
+  backend,
+  { engagementId },
+) => {
   const booking = await correspondenceOn(backend, engagementId);
   const cancellation = booking?.cancellation;
   if (!cancellation) return;
   const mailTo = (side: Side) =>
-    mailParty(backend, booking, { side, idempotencyKey: `cancelled_${engagementId}_${side}` }, reader => ({
-      headline: reader.t('payments.mail.cancelled.headline'),
-      paragraphs: [cause(cancellation, side, reader), moneyNews(booking, backend.clock(), reader)],
-    }));
+    mailParty(
+      backend,
+      booking,
+      { side, idempotencyKey: `cancelled_${engagementId}_${side}` },
+      reader => ({
+        headline: reader.t('payments.mail.cancelled.headline'),
+        paragraphs: [
+          cause(cancellation, side, reader),
+          moneyNews(booking, backend.clock(), reader),
+        ],
+      }),
+    );
   // One address that is turned down does not keep the notice from the other side.
   const sent = await Promise.allSettled([mailTo('organizer'), mailTo('provider')]);
   for (const result of sent) if (result.status === 'rejected') throw result.reason;

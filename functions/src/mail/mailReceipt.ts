@@ -24,7 +24,10 @@ function receipt(charge: Charge, { event }: Engagement, { t, locale }: Reader): 
       factLines([
         [t('payments.facts.payment'), t(`payments.kinds.${charge.kind}`)],
         [t('payments.figures.paid'), amount],
-        [t('payments.facts.date'), formatInstant(charge.chargedAt, 'day', event.place.timeZone, locale)],
+        [
+          t('payments.facts.date'),
+          formatInstant(charge.chargedAt, 'day', event.place.timeZone, locale),
+        ],
         [t('payments.facts.reference'), charge.providerRef],
       ]),
     ],

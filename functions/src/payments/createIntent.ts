@@ -18,7 +18,8 @@ export const createIntent: Handler<'createIntent'> = {
     const { providerRef, clientSecret } = await askGateway(
       gateway.createIntent({ engagementId, amount, currency, payeeId, idempotencyKey: id }),
     );
-    if (!payment.inFlight) await transact(call.backend, commit => handOver(commit, id, providerRef));
+    if (!payment.inFlight)
+      await transact(call.backend, commit => handOver(commit, id, providerRef));
     return { paymentId: id, clientSecret, amount, currency };
   },
 };

@@ -8,6 +8,14 @@ import { remindToPay } from './remindToPay';
 import { returnMoney } from './returnMoney';
 
 export const payments = {
-  actions: { confirmPayment, createIntent, exportCalendar, exportEarnings, exportEventPayments, getPayoutAccount, startPayoutSetup },
+  actions: {
+    confirmPayment,
+    createIntent,
+    exportCalendar,
+    exportEarnings,
+    exportEventPayments,
+    getPayoutAccount,
+    startPayoutSetup,
+  },
   jobs: { reconcilePayment, remindToPay, returnMoney },
 } satisfies Area;

@@ -28,7 +28,9 @@ export function paymentsCsv(charges: Charge[], people: Person[], reader: Reader)
     [t('payments.files.refundedAt'), ({ refundedAt }) => utc(refundedAt)],
     [t('payments.facts.reference'), ({ providerRef }) => providerRef],
   ];
-  const rows = sortBy(charges, ['chargedAt']).map(charge => columns.map(([, cell]) => cell(charge)));
+  const rows = sortBy(charges, ['chargedAt']).map(charge =>
+    columns.map(([, cell]) => cell(charge)),
+  );
   return stringify([columns.map(([heading]) => heading), ...rows], {
     // Excel takes a file for UTF-8 only when it starts with a byte order mark.
     bom: true,

@@ -10,7 +10,11 @@ import type { ChargeOutcome } from '../services/PaymentGateway';
 import { addToEarnings } from './earnings';
 
 /** Stores what the gateway says of a payment. Nothing else can make an engagement paid. */
-export async function recordOutcome(backend: Backend, asRead: Payment, outcome: ChargeOutcome): Promise<Payment> {
+export async function recordOutcome(
+  backend: Backend,
+  asRead: Payment,
+  outcome: ChargeOutcome,
+): Promise<Payment> {
   if (isEqual(withOutcome(asRead, outcome), asRead)) return asRead;
 
   return transact(backend, async commit => {

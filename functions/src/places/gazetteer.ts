@@ -16,6 +16,7 @@ const AREA_LEVELS = 3;
 export interface AreaRecord {
   label: string;
   names: Name[];
+  isCountry: boolean;
 }
 
 export interface TownRecord extends Pick<
@@ -38,6 +39,8 @@ export class Gazetteer {
   readonly areaNames: NameTable;
   readonly populations: Uint32Array;
   readonly renown: Float32Array;
+  /** By area: 1 for a country. */
+  readonly isCountry: Uint8Array;
   private readonly facts: Texts;
   private readonly areaLabels: Texts;
   private readonly areas: Uint32Array;
@@ -52,6 +55,7 @@ export class Gazetteer {
     this.areaLabels = columns.readTexts('areaLabels');
     this.populations = new Uint32Array(columns.read('populations'));
     this.renown = new Float32Array(columns.read('renown'));
+    this.isCountry = new Uint8Array(columns.read('isCountry'));
     this.areas = new Uint32Array(columns.read('areas'));
     this.centres = new Int32Array(columns.read('centres'));
     this.tree = KDBush.from(columns.read('tree'));
@@ -74,6 +78,7 @@ export class Gazetteer {
     columns.writeTexts('areaLabels', each(areas, 'label'));
     columns.write('populations', Uint32Array.from(each(towns, 'population')));
     columns.write('renown', Float32Array.from(each(towns, 'renown')));
+    columns.write('isCountry', Uint8Array.from(each(areas, 'isCountry'), Number));
     columns.write('areas', Uint32Array.from(each(towns, 'areas').flat()));
     columns.write('centres', Int32Array.from(centres, Math.round));
     columns.write('tree', new Uint8Array(tree.finish().data));

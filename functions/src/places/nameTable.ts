@@ -10,10 +10,12 @@ export interface Name {
 }
 
 /** How what was typed relates to a key. */
-export type Fit = 'exact' | 'prefix' | 'typo';
+export const FITS = ['exact', 'prefix', 'typo'] as const;
+export type Fit = (typeof FITS)[number];
 type Visit = (owner: number, kind: NameKind, fit: Fit) => void;
 
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
+const SHORTEST_WITH_TYPO = 4;
 const LAST_CHARACTER = '\uffff';
 
 /** Names in sorted order, each pointing at the town or area that bears it. */
@@ -40,19 +42,21 @@ export class NameTable {
     columns.write(`${table}.kinds`, kinds);
   }
 
-  equalTo(key: string, visit: Visit): void {
-    this.visitKey(key, this.firstFrom(key), 'exact', visit);
+  find(key: string, fit: Fit, visit: Visit): void {
+    if (fit === 'exact') this.visitKey(key, this.firstFrom(key), fit, visit);
+    else if (fit === 'prefix') this.continuing(key, visit);
+    else if (key.length >= SHORTEST_WITH_TYPO) this.oneTypoFrom(key, visit);
   }
 
   /** The names that begin with `key` and go on. */
-  continuing(key: string, visit: Visit): void {
+  private continuing(key: string, visit: Visit): void {
     const end = this.firstFrom(key + LAST_CHARACTER);
     for (let row = this.firstFrom(`${key}\0`, 0, end); row < end; row++)
       visit(this.owners[row]!, this.kinds[row] as NameKind, 'prefix');
   }
 
   /** The names that differ from `key` by one missing, extra, wrong or swapped letter. */
-  oneTypoFrom(key: string, visit: Visit): void {
+  private oneTypoFrom(key: string, visit: Visit): void {
     let [low, high] = [0, this.keys.length];
     for (let at = 0; at <= key.length && low < high; at++) {
       const [head, letter, tail] = [key.slice(0, at), key.charAt(at), key.slice(at + 1)];

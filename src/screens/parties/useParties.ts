@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { boxAround, distanceKm } from '../../../domain/geo';
+import type { Listing } from '../../../domain/model/listings';
+import { boxWithin, fallsIn, PERIODS, periodsAt, type Period } from '../../../domain/outings';
+import { useCounts } from '../../hooks/useCounts';
+import { useLive } from '../../hooks/useLive';
+import { useMe } from '../../hooks/useMe';
+import { useNow } from '../../hooks/useNow';
+import { usePaged } from '../../hooks/usePaged';
+import { listingsIn } from '../../services/api/listings';
+import { blocksBy } from '../../services/api/safety';
+import { COUNT_LIMIT, type ListSource } from '../../services/api/sources';
+import { useOnline } from '../../store/network';
+import { useNarrowed } from './useNarrowed';
+
+/** The public events within a distance of the seeker's city, and how many each period has. */
+export function useParties(radiusKm: number) {
+  const me = useMe();
+  const city = me.city!;
+  const online = useOnline();
+  const bounds = periodsAt(useNow(), city.timeZone);
+  const [period, setPeriod] = useState<Period>('all');
+  const blocks = useLive(blocksBy(me.id).first(COUNT_LIMIT)).data ?? [];
+
+  // Firestore can only search a box, so its corners are cut off here.
+  const around = (name: Period) => listingsIn(boxAround(city, radiusKm), name, city.timeZone);
+  const belongsTo = (name: Period) => (listing: Listing) =>
+    fallsIn(listing, bounds[name]) &&
+    distanceKm(city, listing.place) <= radiusKm &&
+    !blocks.some(({ blocked }) => blocked.id === listing.ownerId);
+
+  const all = usePaged(around('all'));
+  const holdsAllOf = (name: Period) =>
+    !all.hasMore || (all.data?.at(-1)?.startAt ?? 0) >= bounds[name].startsBefore;
+  const needsOwnList = period !== 'all' && online && !holdsAllOf(period);
+  const own = usePaged(around(needsOwnList ? period : 'all'));
+
+  // A box inside the circle gives the least that there can be. If the box around the circle holds
+  // no more than that one, the figures are exact.
+  const inside = (name: Period) => listingsIn(boxWithin(city, radiusKm), name, city.timeZone);
+  const countable: Record<string, ListSource<Listing>> = {
+    ...Object.fromEntries(PERIODS.map(name => [name, inside(name)])),
+    atMost: around('all'),
+  };
+  const counts = useCounts(all.hasMore && blocks.length === 0 ? countable : {}, all);
+  const exact = counts.all !== undefined && counts.all === counts.atMost;
+
+  return {
+    period,
+    setPeriod,
+    list: useNarrowed(needsOwnList ? own : all, belongsTo(period), `${period} ${radiusKm}`),
+    tallyOf(name: Period): { count?: number; orMore?: boolean } {
+      const loaded = all.data?.filter(belongsTo(name)).length;
+      if (loaded === undefined || holdsAllOf(name)) return { count: loaded };
+      const count = Math.max(loaded, counts[name] ?? 0);
+      if (exact && counts.all! < COUNT_LIMIT) return { count };
+      return count > 0 ? { count, orMore: true } : {};
+    },
+    /** Midweek drops out once the weekend follows straight on from tonight. */
+    periods: PERIODS.filter(name => bounds[name].startsFrom < bounds[name].startsBefore),
+  };
+}
