@@ -12,7 +12,10 @@ export const isOutdated = (bid: Bid, need: PublishedNeed) =>
   bid.eventRevision < need.event.revision;
 
 /** How far an offer is above the need's cap. A price in another currency is not compared. */
-export function excessOf({ price, currency }: Bid, { budgetCap, event }: PublishedNeed): number {
+export function excessOf(
+  { price, currency }: Pick<Bid, 'price' | 'currency'>,
+  { budgetCap, event }: Pick<PublishedNeed, 'budgetCap' | 'event'>,
+): number {
   return budgetCap !== null && currency === event.currency ? Math.max(0, price - budgetCap) : 0;
 }
 

@@ -1,3 +1,4 @@
+import { blockId } from '../../domain/model/people';
 import { DAY, HOUR } from '../../domain/time';
 import { revise } from '../support/bidders';
 import { market, outcomeOf } from '../support/serverTest';
@@ -59,13 +60,13 @@ describe('a lineup', () => {
     ['its need closed', 'need_closed', () => organizer.call('closeNeed', { needId: music.needId })],
     [
       'its provider blocked the organizer',
-      'blocked',
+      'bid_not_pending',
       () => band.call('setBlocked', { userId: organizer.id, blocked: true }),
     ],
     [
-      'the organizer blocked its provider',
+      'a block has not withdrawn it',
       'blocked',
-      () => organizer.call('setBlocked', { userId: band.id, blocked: true }),
+      () => market.db.doc('blocks', blockId(organizer.id, band.id)).set({}),
     ],
     ['its provider left', 'provider_gone', () => band.call('deleteAccount', {})],
     [

@@ -1,3 +1,4 @@
+import { blockId } from '../../domain/model/people';
 import { revise } from '../support/bidders';
 import { market, outcomeOf } from '../support/serverTest';
 
@@ -60,9 +61,10 @@ test('a proposal that the provider takes can be accepted', async () => {
 test('a proposal is refused at the asking price, across a block, and on terms that have changed', async () => {
   expect(await outcomeOf(propose(1000_00))).toBe('same_price');
   expect(await outcomeOf(propose(2))).toBe('price_too_small');
-  await provider.call('setBlocked', { userId: organizer.id, blocked: true });
+  const block = market.db.doc('blocks', blockId(provider.id, organizer.id));
+  await block.set({});
   expect(await outcomeOf(propose(900_00))).toBe('blocked');
-  await provider.call('setBlocked', { userId: organizer.id, blocked: false });
+  await block.delete();
   await revise(market, provider, bid, { currency: 'EUR' });
   expect(await outcomeOf(propose(900_00))).toBe('bid_revised');
   expect(await told('counter_offer')).toEqual([]);

@@ -4,7 +4,11 @@ import type { PublishedNeed } from '../../../domain/model/events';
 import { Blank } from '../../components/Blank';
 
 /** How far a need without offers has reached, and what would help when that is nobody. */
-export function NoOffers({ need: { status, reach, budgetCap, eventId } }: { need: PublishedNeed }) {
+export function NoOffers({
+  need: { status, reach, budgetCap, event, eventId },
+}: {
+  need: PublishedNeed;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (status !== 'open')
@@ -19,8 +23,10 @@ export function NoOffers({ need: { status, reach, budgetCap, eventId } }: { need
     return (
       <Blank
         icon="account-search-outline"
-        title={t('offers.none.unmatched')}
-        help={t(budgetCap === null ? 'offers.none.nobodyNear' : 'offers.none.nobodyWithinCap')}
+        title={t('events.need.noReach')}
+        help={t(budgetCap === null ? 'events.need.noneInArea' : 'events.need.noneWithinCap', {
+          city: event.place.city,
+        })}
         action={{
           label: t('offers.none.edit'),
           onPress: () => navigation.navigate('EventEditor', { eventId }),

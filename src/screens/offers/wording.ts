@@ -6,7 +6,10 @@ import type { Format } from '../../hooks/useFormat';
 const TENTH = HOUR / 10;
 
 /** How much of the event an offer covers. Rounding never makes a part read as the whole. */
-export function hoursCovered(bid: Bid, format: Format) {
+export function hoursCovered(
+  bid: Pick<Bid, 'availableFrom' | 'availableTo' | 'event'>,
+  format: Format,
+) {
   const [covered, length] = [coverageOf(bid, bid.event), bid.event.endAt - bid.event.startAt];
   const whole = covered === length;
   const count = Math.ceil(length / TENTH) / 10;

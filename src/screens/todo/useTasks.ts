@@ -8,9 +8,10 @@ import {
   counteredBids,
   engagementsWaitingOn,
   flaggedBids,
+  needsWithOffers,
   unseenRevisions,
 } from '../../services/api/todo';
-import { bidTask, revisionTask, stepTasks, type Task } from './tasks';
+import { bidTask, offersTask, revisionTask, stepTasks, type Task } from './tasks';
 
 const SHOWN_FOLDED = 3;
 
@@ -31,6 +32,7 @@ export function useTasks() {
   const count = shown + 1;
   const hired = useFirst(count, organizes && engagementsWaitingOn(id, 'organizer'));
   const revised = useFirst(count, organizes && unseenRevisions(id));
+  const needs = useFirst(count, organizes && needsWithOffers(id));
   const jobs = useFirst(count, bids && engagementsWaitingOn(id, 'provider'));
   const countered = useFirst(count, bids && counteredBids(id));
   const flagged = useFirst(count, bids && flaggedBids(id));
@@ -40,6 +42,7 @@ export function useTasks() {
     ...jobs.flatMap(engagement => stepTasks(engagement, 'provider', format)),
     ...[...countered, ...flagged].map(bid => bidTask(bid, format)),
     ...revised.map(bid => revisionTask(bid, format)),
+    ...needs.filter(need => !revised.some(bid => bid.needId === need.id)).map(offersTask),
   ];
   const tasks = [...new Map(found.map(task => [task.id, task])).values()];
   return {

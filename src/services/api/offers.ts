@@ -1,6 +1,4 @@
-import { EVENT_LIMITS } from '../../../domain/actions/events';
 import { BID_STATUSES, type Bid } from '../../../domain/model/bids';
-import { TRACKED_STEPS } from '../../../domain/model/engagements';
 import type { PublishedNeed } from '../../../domain/model/events';
 import { caller } from './call';
 import { listIn, type Filter } from './sources';
@@ -46,13 +44,6 @@ export const pendingOffersOfEvent = (ownerId: string, eventId: string) =>
     ['eventId', '==', eventId],
     ['status', '==', 'pending'],
   ]).first(LARGEST_WINDOW);
-
-export const bookingsOfEvent = (ownerId: string, eventId: string) =>
-  listIn('engagements', [
-    ['ownerId', '==', ownerId],
-    ['eventId', '==', eventId],
-    ['status', 'in', TRACKED_STEPS],
-  ]).first(EVENT_LIMITS.needs);
 
 /** Names an offer as it stood when the organizer looked at it. */
 export const asSeen = ({ id, revision }: Bid) => ({ bidId: id, revision });

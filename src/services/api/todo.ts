@@ -1,5 +1,6 @@
 import type { Side } from '../../../domain/model/engagements';
-import { listIn, type Filter } from './sources';
+import type { PublishedNeed } from '../../../domain/model/events';
+import { ANYWHERE, listAt, listIn, type Filter } from './sources';
 
 export const engagementsWaitingOn = (userId: string, side: Side) =>
   listIn(
@@ -9,6 +10,17 @@ export const engagementsWaitingOn = (userId: string, side: Side) =>
       ['waitingOn', 'array-contains', userId],
     ],
     ['createdAt', 'desc'],
+  );
+
+export const needsWithOffers = (ownerId: string) =>
+  listAt<PublishedNeed>(
+    `${ANYWHERE}needs`,
+    [
+      ['ownerId', '==', ownerId],
+      ['status', '==', 'open'],
+      ['bidCount', '>', 0],
+    ],
+    ['bidCount', 'desc'],
   );
 
 const pendingBids = (...filters: Filter[]) =>

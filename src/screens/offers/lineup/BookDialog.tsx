@@ -27,7 +27,7 @@ export function BookDialog({ offers, currency, lineup, onClose }: Props) {
   async function book() {
     try {
       await accept(offers);
-      lineup.clearNotes();
+      lineup.clearSetback();
     } catch (error) {
       const refusal = refusalOf(error);
       const cause = offers.find(({ id }) => id === refusal.values?.bidId);

@@ -7,8 +7,8 @@ import { Loaded, Screen } from '../../../components/Screen';
 import { useLive, type Live } from '../../../hooks/useLive';
 import { useMe } from '../../../hooks/useMe';
 import type { ScreenProps } from '../../../navigation/params';
-import { eventById, needsOfEvent } from '../../../services/api/events';
-import { bookingsOfEvent, pendingOffersOfEvent } from '../../../services/api/offers';
+import { bookedForEvent, eventById, needsOfEvent } from '../../../services/api/events';
+import { pendingOffersOfEvent } from '../../../services/api/offers';
 import { together } from '../together';
 import { useMarkSeen } from '../useMarkSeen';
 import { BookDialog } from './BookDialog';
@@ -30,7 +30,7 @@ export function Lineup({
     useLive(eventById(eventId)),
     useLive(needsOfEvent(id, eventId)),
     useLive(pendingOffersOfEvent(id, eventId)),
-    useLive(bookingsOfEvent(id, eventId)),
+    useLive(bookedForEvent(id, eventId)),
   );
   return (
     <Loaded live={live}>{records => <Board key={eventId} live={live} records={records} />}</Loaded>

@@ -13,6 +13,13 @@ type Ticks = Partial<Record<string, string>>;
 /** What only the server could tell of a provider, by their id. */
 export type Barred = Partial<Record<string, RefusalCode>>;
 
+interface Suggestion {
+  aim: Aim;
+  shortfall: number;
+  /** What it was worked out from. Once that changes, it is no longer the optimum. */
+  basis: string;
+}
+
 const BARS: RefusalCode[] = ['provider_busy', 'provider_gone', 'blocked'];
 
 /** Why an offer cannot be ticked. */
@@ -25,7 +32,7 @@ export type LineupState = ReturnType<typeof useLineup>;
 export function useLineup(event: Event, spots: Spot[]) {
   const key = `lineup/${event.id}`;
   const ticks = useRemembered(state => state[key] as Ticks | undefined) ?? {};
-  const [suggested, setSuggested] = useState<{ aim: Aim; shortfall: number } | null>(null);
+  const [suggested, setSuggested] = useState<Suggestion | null>(null);
   const [setback, setSetback] = useState<{ bid: Bid; refusal: Refusal } | null>(null);
   const [barred, setBarred] = useState<Barred>({});
 
@@ -33,6 +40,11 @@ export function useLineup(event: Event, spots: Spot[]) {
   const bookable = spots.map(({ need, offers }) =>
     offers.filter(bid => !obstacleTo(bid, need, barred)),
   );
+
+  const basis = [
+    event.budget,
+    ...[...booked, ...bookable.flat()].map(({ id, price }) => id + price),
+  ].join();
 
   const toggle = useCallback(
     ({ id, needId }: Bid) => {
@@ -48,24 +60,20 @@ export function useLineup(event: Event, spots: Spot[]) {
     ticks,
     booked,
     barred,
-    suggested,
+    suggested: suggested?.basis === basis ? suggested : null,
     setback,
     toggle,
     picks: bookable.flatMap(offers => offers.find(bid => bid.id === ticks[bid.needId]) ?? []),
     suggest(aim: Aim) {
       const { picks, shortfall } = suggestLineup(aim, event, bookable, booked);
       remember(key, { ...ticks, ...Object.fromEntries(picks.map(bid => [bid.needId, bid.id])) });
-      setSuggested({ aim, shortfall });
+      setSuggested({ aim, shortfall, basis });
       setSetback(null);
     },
     noteRefusal(bid: Bid, refusal: Refusal) {
       setSetback({ bid, refusal });
-      setSuggested(null);
       if (BARS.includes(refusal.code)) setBarred({ ...barred, [bid.providerId]: refusal.code });
     },
-    clearNotes() {
-      setSetback(null);
-      setSuggested(null);
-    },
+    clearSetback: () => setSetback(null),
   };
 }

@@ -1,0 +1,68 @@
+import { HOUR } from '../../domain/time';
+import { revise } from '../support/bidders';
+import { expect, test } from '../support/browserTest';
+
+test('Needs your action gathers both sides of a planner across events, and follows each step', async ({
+  market,
+  phoneOf,
+}) => {
+  const [planner, caterer, client] = await Promise.all([
+    market.join('planner', { name: 'Priya Nair' }),
+    market.join('vendor', { name: 'Fig & Thyme' }),
+    market.join('owner', { name: 'Olive Hart' }),
+  ]);
+  const phone = await phoneOf(planner);
+  await phone.sees('Create your first event');
+  await phone.lacks('Needs your action');
+
+  const launch = await market.booking('accepted', {
+    organizer: planner,
+    provider: caterer,
+    event: { title: 'Product launch' },
+  });
+  const gala = await market.publish(planner, { title: 'Winter gala' });
+  const galaBid = await market.bid(caterer, gala.needId);
+  const wedding = await market.publish(client, {
+    title: 'Wedding',
+    needs: ['planning', 'planning'],
+  });
+  const countered = await market.bid(planner, wedding.needIds[0]);
+  await market.bid(planner, wedding.needIds[1]);
+  await client.call('proposePrice', { bidId: countered.id, revision: 0, price: 850_00 });
+  await client.call('editEvent', {
+    eventId: wedding.id,
+    plan: { ...wedding.plan, endAt: wedding.endAt + HOUR },
+  });
+
+  await phone.sees('Pay the $200.00 deposit');
+  await phone.sees('Answer a counter-offer of $850.00');
+  await phone.sees('The event changed: check your bid');
+  await phone.inspect('needs-your-action');
+  await phone.tap('Show more');
+  await phone.sees('Review 1 offer');
+
+  await planner.call('proposePrice', { bidId: galaBid.id, revision: 0, price: 900_00 });
+  await revise(market, caterer, galaBid, { price: 900_00 });
+  await phone.tap(/Your \$900.00 was agreed/);
+  await expect(phone.card('Fig & Thyme')).toContainText('agreed to $900.00');
+  await phone.back();
+  await phone.lacks('was agreed');
+
+  await planner.pay(launch.engagementId);
+  await phone.lacks('Pay the $200.00 deposit');
+  const catererPhone = await phoneOf(caterer);
+  await catererPhone.tap(/Confirm your booking/);
+  await catererPhone.tap('Confirm booking');
+  await expect(catererPhone.button('Mark delivered')).toBeDisabled();
+  await catererPhone.back();
+  await catererPhone.lacks('Needs your action');
+
+  const engagement = { engagementId: launch.engagementId };
+  await market.start(launch.event);
+  await catererPhone.sees('Mark your work delivered');
+  await caterer.call('markDelivered', engagement);
+  await phone.sees('Confirm the work is complete');
+  await planner.call('confirmComplete', engagement);
+  await phone.sees('Pay the $800.00 balance');
+  await catererPhone.sees('Say how it went');
+});
