@@ -60,7 +60,7 @@ describe.each([
 
 test('many good reviews outweigh one perfect review, and no reviews outweigh bad ones', () => {
   const ranked = [offer(1, 4.8, 40), offer(1, 5, 1), offer(1), offer(1, 2, 10)];
-  expect(ranked.map(({ provider }) => weightedRating(provider))).toEqual([467, 350, 300, 223]);
+  expect(ranked.map(({ provider }) => weightedRating(provider))).toEqual([93, 70, 60, 45]);
 });
 
 test('offers and bookings in another currency are neither picked nor counted', () => {

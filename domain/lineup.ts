@@ -10,13 +10,16 @@ export type Aim = 'lowestPrice' | 'bestRated';
 
 const MIDDLING = { stars: 3, reviews: 3 };
 
+/** Twice as fine as ratings are shown. The search's worst case grows in step with it. */
+const POINTS_PER_STAR = 20;
+
 /**
- * A rating in hundredths of a star, counted with a few middling reviews. So one five-star review
+ * A rating in whole points, counted with a few middling reviews. So one five-star review
  * does not beat forty that average 4.8, and a new provider stands in the middle.
  */
 export function weightedRating({ ratingAvg, ratingCount }: Rated): number {
   const stars = ratingAvg * ratingCount + MIDDLING.stars * MIDDLING.reviews;
-  return Math.round((100 * stars) / (ratingCount + MIDDLING.reviews));
+  return Math.round((POINTS_PER_STAR * stars) / (ratingCount + MIDDLING.reviews));
 }
 
 export const pricesOf = (items: Priced[]) =>

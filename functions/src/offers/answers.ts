@@ -1,8 +1,10 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { withTurn, type PriceTurn } from '../../../domain/model/bids';
 import type { PublishedNeed } from '../../../domain/model/events';
 import { Refused } from '../../../domain/refusals';
 import { notifyOfBid } from '../bids/notices';
 import { endBid } from '../bids/status';
+import type { Commit } from '../core/commit';
 import type { CallerCommit, Handler } from '../core/handlers';
 import { reachableProvider, refuseIfClosed } from './checks';
 
@@ -16,10 +18,15 @@ export const declineBid: Handler<'declineBid'> = async (commit, { bidId }) => {
   const { bid, need } = await openOffer(commit, bidId);
   if (bid.status === 'declined') return;
   refuseIfClosed(bid, need, commit.now);
-  endBid(commit, bid, 'declined');
-  commit.update(commit.db.need(need.id), { bidCount: need.bidCount - 1 });
-  notifyOfBid(commit, 'provider', 'bid_declined', bid);
+  decline(commit, bid);
 };
+
+/** Declines a bid that this commit has read and found pending. */
+export function decline(commit: Commit, bid: Bid): void {
+  endBid(commit, bid, 'declined');
+  commit.update(commit.db.need(bid.needId), { bidCount: FieldValue.increment(-1) });
+  notifyOfBid(commit, 'provider', 'bid_declined', bid);
+}
 
 /** A proposal leaves the bid's price and revision alone: only a provider's own price is accepted. */
 export const proposePrice: Handler<'proposePrice'> = async (commit, { bidId, revision, price }) => {
