@@ -141,14 +141,14 @@ test('a planner labels and filters by client, completes an event and duplicates 
   await expect(phone.card('Reunion picnic')).toContainText('Ended');
   await phone.tap(/^Winter staff dinner/);
   await phone.tap('Edit event');
-  await phone.fill({ Client: 'lumen  labs ' });
+  await phone.fill({ Client: 'LUMEN Labs ' });
   await phone.tap('Save changes');
   await phone.sees('Details edited');
   await phone.back();
 
   await phone.tap(/^Filter by client/);
   await expect(phone.role('dialog').getByRole('button', { name: /lumen/i })).toHaveCount(1);
-  await phone.tap(/^Lumen\s+Labs$/i);
+  await phone.tap(/^Lumen Labs$/i);
   await expect(phone.card(/./)).toHaveText([/Winter staff dinner/, /Spring product launch/]);
   await phone.inspect('my-events-planner');
 

@@ -5,7 +5,7 @@ import { pendingBidsOn } from '../../../../domain/eventImpact';
 import { isLive, isOngoing } from '../../../../domain/eventStatus';
 import type { EventRecords } from '../../../../domain/model/events';
 import { Button } from '../../../components/Button';
-import { Caption, MenuGroup, MenuRow } from '../../../components/Menu';
+import { MenuGroup, MenuRow } from '../../../components/Menu';
 import { Loaded, Screen } from '../../../components/Screen';
 import { useNow } from '../../../hooks/useNow';
 import type { ScreenProps } from '../../../navigation/params';
@@ -42,7 +42,6 @@ function EventPage({ records }: { records: EventRecords }) {
       footer={completionRefusal ? hasOffers && <ReviewOffers records={records} /> : markComplete}
     >
       <EventSummary event={event} now={now} />
-      {needs.length > 0 && <Caption>{t('events.fields.needs')}</Caption>}
       <NeedCards records={records} ongoing={ongoing} />
       {published && (
         <MenuGroup>

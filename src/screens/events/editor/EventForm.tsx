@@ -4,6 +4,7 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { DeleteDraftDialog } from '../DeleteDraftDialog';
+import { DiscardDialog } from '../DiscardDialog';
 import { DraftButtons } from './DraftButtons';
 import { BasicsCard, BudgetCard, VisibilityCard } from './FactCards';
 import { NeedsCard } from './NeedsCard';
@@ -29,11 +30,7 @@ export function EventForm({ subject, onStartOver }: { subject: Subject; onStartO
   );
   return (
     <Screen footer={footer}>
-      {form.restored && (
-        <Notice icon="history" text={t('events.editor.restored')}>
-          <Button kind="outlined" label={t('events.editor.startOver')} onPress={startOver} />
-        </Notice>
-      )}
+      {form.restored && <Restored onStartOver={startOver} />}
       {editing && <PublishedNotice records={editing} />}
       {published && !editing && <Notice tone="warning" text={t('events.editor.over')} />}
       <BasicsCard control={form.control} />
@@ -57,5 +54,20 @@ export function EventForm({ subject, onStartOver }: { subject: Subject; onStartO
       )}
       {deleting && <DeleteDraftDialog eventId={eventId} onClose={() => setDeleting(false)} />}
     </Screen>
+  );
+}
+
+function Restored({ onStartOver }: { onStartOver(): void }) {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  return (
+    <Notice icon="history" text={t('events.editor.restored')}>
+      <Button
+        kind="outlined"
+        label={t('events.editor.startOver')}
+        onPress={() => setAsking(true)}
+      />
+      {asking && <DiscardDialog onDiscard={onStartOver} onClose={() => setAsking(false)} />}
+    </Notice>
   );
 }

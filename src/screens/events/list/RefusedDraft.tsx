@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { Dialog } from '../../../components/Dialog';
 import { Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { useFormat } from '../../../hooks/useFormat';
 import { discardParcel, isRefused, retryParcel } from '../../../store/outbox';
+import { DiscardDialog } from '../DiscardDialog';
 import { retireDraft, type DraftParcel } from '../draftQueue';
 
 /** A change to a draft that the server would not take: why, and what can be done with it. */
@@ -62,14 +62,8 @@ export function RefusedDraft({ parcel }: { parcel: DraftParcel }) {
         />
       </Row>
       {discarding && (
-        <Dialog
-          icon="delete-outline"
-          destructive
-          worksOffline
-          title={t('events.sync.discardTitle')}
-          consequence={t('events.sync.discardConsequence')}
-          confirmLabel={t('events.sync.discard')}
-          onConfirm={() => retireDraft(eventId)}
+        <DiscardDialog
+          onDiscard={() => retireDraft(eventId)}
           onClose={() => setDiscarding(false)}
         />
       )}
