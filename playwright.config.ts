@@ -11,7 +11,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    baseURL: `http://127.0.0.1:${process.env.BUNTING_PORT}`,
+    baseURL: process.env.APP_URL,
     viewport: VIEWPORT,
     locale: 'en-US',
     timezoneId: 'America/Chicago',

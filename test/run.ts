@@ -40,14 +40,15 @@ runCommand(async () => {
   const suites = suite ? [suite] : Object.keys(SUITES);
   if (suites.includes('browser')) chromiumPath();
 
+  const { BUNTING_PORT = DEV_PORT, BUNTING_TEST_PORT = TEST_PORT } = process.env;
+  const ports = portsFrom(Number(attach ? BUNTING_PORT : BUNTING_TEST_PORT));
   if (attach) {
-    pointAt(portsFrom(Number(process.env.BUNTING_PORT ?? DEV_PORT)));
+    pointAt(ports);
   } else if (suite !== 'unit') {
-    const ports = portsFrom(Number(process.env.BUNTING_TEST_PORT ?? TEST_PORT));
     await startEmulators({ name: 'test', ports, portSetting: 'BUNTING_TEST_PORT' });
     if (suite !== 'server') await seedOnce();
-    if (suites.includes('browser')) await serveBuild(ports, '.dev/test/web');
   }
+  if (suites.includes('browser')) process.env.APP_URL = await serveBuild(ports, '.dev/test/web');
 
   const failed = [];
   for (const name of suites) if (!(await run(SUITES[name](args)))) failed.push(name);

@@ -19,7 +19,7 @@ addEventListener('message', ({ origin, data }) => {
   void signIn({ email: data.signInAs, password: PASSWORD });
 });
 
-const ports = portsFrom(Number(location.port));
+const ports = portsFrom(Number(process.env.BUNTING_PORT));
 const connection = emulatorConnection(location.hostname, ports, browserLocalPersistence);
 connect(connection);
 parent.postMessage('loaded');

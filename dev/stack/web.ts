@@ -19,14 +19,22 @@ const extensions = [
 ];
 const moduleTypes = { '.js': 'jsx' } as const;
 
-export function viteConfig(mode: 'development' | 'production', outDir?: string): InlineConfig {
+export function viteConfig(
+  mode: 'development' | 'production',
+  ports: Ports,
+  outDir?: string,
+): InlineConfig {
   return {
     mode,
     configFile: false,
     root: 'dev/browser',
     cacheDir: path.resolve('.cache/vite'),
     logLevel: 'error',
-    define: { global: 'globalThis', __DEV__: String(mode === 'development') },
+    define: {
+      global: 'globalThis',
+      'process.env.BUNTING_PORT': String(ports.web),
+      __DEV__: String(mode === 'development'),
+    },
     resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
     optimizeDeps: {
       extensions: ['.jsx', '.tsx'],
@@ -44,21 +52,22 @@ export function viteConfig(mode: 'development' | 'production', outDir?: string):
 export async function serveSource(ports: Ports, host: string): Promise<void> {
   const { createServer } = await import('vite');
   const server = await createServer({
-    ...viteConfig('development'),
+    ...viteConfig('development', ports),
     server: { host, port: ports.web, strictPort: true },
   });
   onStop(() => server.close());
   await server.listen();
 }
 
-/** Builds the app for production and serves the result. */
-export async function serveBuild(ports: Ports, outDir: string): Promise<void> {
+/** Builds the app for production and serves the result on a free port. Resolves to its address. */
+export async function serveBuild(ports: Ports, outDir: string): Promise<string> {
   const { build, preview } = await import('vite');
-  const config = viteConfig('production', outDir);
+  const config = viteConfig('production', ports, outDir);
   await build(config);
   const server = await preview({
     ...config,
-    preview: { host: LOOPBACK, port: ports.web, strictPort: true },
+    preview: { host: LOOPBACK, port: 0 },
   });
   onStop(() => server.close());
+  return server.resolvedUrls!.local[0]!;
 }

@@ -32,7 +32,10 @@ export function useLive<Data>(given: Source<Data> | null): Live<Data> {
   const online = useOnline();
   const [attempt, retry] = useReducer((count: number) => count + 1, 0);
   const [latest, setLatest] = useState<Answer<Data>>();
-  const cached = useMemo(() => (key ? readCache<Data>(key) : undefined), [key]);
+  const cached = useMemo(
+    () => (source ? (source.saved?.() ?? readCache<Data>(source.key)) : undefined),
+    [source],
+  );
 
   useEffect(() => {
     if (!source || !online) return undefined;

@@ -4,7 +4,7 @@ import { askPanel } from '../../stack/askPanel';
 import { functionsUrlOf, portsFrom, PROJECT_ID } from '../../stack/ports';
 
 const REFRESH_EVERY = 3_000;
-const ports = portsFrom(Number(location.port));
+const ports = portsFrom(Number(process.env.BUNTING_PORT));
 const RESET_LINKS = `http://${location.hostname}:${ports.auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`;
 
 export interface ResetLink {

@@ -13,11 +13,14 @@ import {
   type WhereFilterOp,
 } from 'firebase/firestore';
 import type { Collections } from '../../../domain/model/collections';
+import { readCachedDocument } from '../storage/cache';
 import { connection } from './connection';
 
 /** Something that a screen can watch. Its key names it in the cache. */
 export interface Source<Data> {
   key: string;
+  /** Finds a saved copy, where that takes more than looking up the key. */
+  saved?(): Data | undefined;
   watch(onData: (data: Data) => void, onError: (error: unknown) => void): () => void;
 }
 
@@ -40,8 +43,10 @@ const WITH_METADATA = { includeMetadataChanges: true };
 
 /** A document, or null when it is gone. The rules hide whether a refused one exists. */
 export function documentAt<Doc>(path: string): Source<Doc | null> {
+  const [, parent, id = ''] = /^(.*)\/(.*)$/.exec(path) ?? [];
   return {
     key: path,
+    saved: () => readCachedDocument(path, id, `${parent}?`),
     watch: (onData, onError) =>
       onSnapshot(
         doc(connection().firestore, path),
@@ -69,7 +74,7 @@ function collectionAt(path: string): Query {
 }
 
 export function listAt<Row>(path: string, filters: Filter[], ...orders: Order[]): ListSource<Row> {
-  const key = JSON.stringify([path, filters, orders]);
+  const key = `${path}?${JSON.stringify([filters, orders])}`;
   const upTo = (count: number) =>
     query(
       collectionAt(path),

@@ -43,6 +43,18 @@ export function readCache<Data>(name: string): Data | undefined {
   }
 }
 
+/** The newest copy of a document, whether it was saved alone or as a row of one of these lists. */
+export function readCachedDocument<Doc>(name: string, id: string, listsNamedFrom: string) {
+  for (const [key, entry] of [...entries].reverse()) {
+    const entryName = key.slice(prefix?.length);
+    if (entryName === name) return readCache<Doc>(name);
+    if (!entryName.startsWith(listsNamedFrom) || !entry.includes(id)) continue;
+    const row = readCache<(Doc & { id: string })[]>(entryName)?.find(saved => saved.id === id);
+    if (row) return row;
+  }
+  return undefined;
+}
+
 export function writeCache(name: string, data: unknown): void {
   if (!prefix) return;
   const key = prefix + name;
