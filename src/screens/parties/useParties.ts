@@ -3,12 +3,10 @@ import { boxAround, distanceKm } from '../../../domain/geo';
 import type { Listing } from '../../../domain/model/listings';
 import { boxWithin, fallsIn, PERIODS, periodsAt, type Period } from '../../../domain/outings';
 import { useCounts } from '../../hooks/useCounts';
-import { useLive } from '../../hooks/useLive';
 import { useMe } from '../../hooks/useMe';
 import { useNow } from '../../hooks/useNow';
 import { usePaged } from '../../hooks/usePaged';
 import { listingsIn } from '../../services/api/listings';
-import { blocksBy } from '../../services/api/safety';
 import { COUNT_LIMIT, type ListSource } from '../../services/api/sources';
 import { useOnline } from '../../store/network';
 import { useNarrowed } from './useNarrowed';
@@ -20,14 +18,13 @@ export function useParties(radiusKm: number) {
   const online = useOnline();
   const bounds = periodsAt(useNow(), city.timeZone);
   const [period, setPeriod] = useState<Period>('all');
-  const blocks = useLive(blocksBy(me.id).first(COUNT_LIMIT)).data ?? [];
 
   // Firestore can only search a box, so its corners are cut off here.
   const around = (name: Period) => listingsIn(boxAround(city, radiusKm), name, city.timeZone);
   const belongsTo = (name: Period) => (listing: Listing) =>
     fallsIn(listing, bounds[name]) &&
     distanceKm(city, listing.place) <= radiusKm &&
-    !blocks.some(({ blocked }) => blocked.id === listing.ownerId);
+    !me.blockedIds.includes(listing.ownerId);
 
   const all = usePaged(around('all'));
   const holdsAllOf = (name: Period) =>
@@ -42,7 +39,7 @@ export function useParties(radiusKm: number) {
     ...Object.fromEntries(PERIODS.map(name => [name, inside(name)])),
     atMost: around('all'),
   };
-  const counts = useCounts(all.hasMore && blocks.length === 0 ? countable : {}, all);
+  const counts = useCounts(all.hasMore && me.blockedIds.length === 0 ? countable : {}, all);
   const exact = counts.all !== undefined && counts.all === counts.atMost;
 
   return {

@@ -50,6 +50,7 @@ export function LocationPicker() {
           title={t('places.leave.title')}
           consequence={t('places.leave.consequence')}
           confirmLabel={t('places.leave.confirm')}
+          cancelLabel={t('places.leave.stay')}
           destructive
           worksOffline
           onConfirm={leaving.leave}
