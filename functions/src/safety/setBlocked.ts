@@ -5,6 +5,7 @@ import { isOrganizer } from '../../../domain/roles';
 import { withdraw } from '../bids/withdrawBid';
 import type { CallerCommit, Handler } from '../core/handlers';
 import { enqueue } from '../jobs/enqueue';
+import { decline } from '../offers/answers';
 
 const BLOCKS_MAX = 1000;
 
@@ -41,7 +42,7 @@ export const setBlocked: Handler<'setBlocked'> = async (commit, { userId, blocke
 
 async function stopPendingBids(commit: CallerCommit, organizer: User, provider: User) {
   const { db, user } = commit;
-  const stop = withdraw;
+  const stop = user.id === provider.id ? withdraw : decline;
   const pending = db
     .all('bids')
     .where('ownerId', '==', organizer.id)
