@@ -219,6 +219,17 @@ describe('the address', () => {
     });
   });
 
+  test('is not shared with a bidder whom the organizer has blocked', async () => {
+    const [welcome, unwelcome] = [await vendor(), await vendor()];
+    const event = await market.publish(organizer, { place: hideaway() });
+    await market.bid(unwelcome, event.needId);
+    await act(organizer, 'setBlocked', { userId: unwelcome.id, blocked: true });
+    await edit(event, { shareAddress: true });
+    expect((await requestOf(welcome, event)).event.exactPlace).toBe(true);
+    expect((await requestOf(unwelcome, event)).distanceKm).toBe(0);
+    await expectNoAddress(unwelcome);
+  });
+
   test.each([{ shareAddress: true }, { visibility: 'public' }])(
     'shows with %o, and is taken back with it',
     async openly => {

@@ -4,17 +4,22 @@ import { townOf } from '../../../domain/geo';
 import type { Bid } from '../../../domain/model/bids';
 import type { PublishedNeed } from '../../../domain/model/events';
 import type { NotificationType } from '../../../domain/model/notifications';
+import { blockedWith } from '../accounts/blocks';
 import type { Backend } from '../core/backend';
 import { transact } from '../core/commit';
 import { pagesOf } from '../core/database';
+import { knownTo } from '../matching/audience';
 import { notifyOfBid } from './notices';
 import { copyStatusToMatch } from './status';
 
 /** Declines, expires or flags a need's bids so that they agree with it, a page at a time. */
 export async function syncBids(backend: Backend, asRead: PublishedNeed): Promise<void> {
   const { db } = backend;
+  const blocked = await blockedWith(db, asRead.ownerId);
+  const synced = (bid: Bid, need: PublishedNeed) => following(bid, knownTo(bid.providerId, need, blocked));
+
   for await (const page of pagesOf(db.all('bids').where('needId', '==', asRead.id))) {
-    const outdated = page.filter(bid => !isEqual(bid.data(), following(bid.data(), asRead)));
+    const outdated = page.filter(bid => !isEqual(bid.data(), synced(bid.data(), asRead)));
     if (outdated.length === 0) continue;
 
     await transact(backend, async commit => {
@@ -22,7 +27,7 @@ export async function syncBids(backend: Backend, asRead: PublishedNeed): Promise
       let { bidCount } = need;
       for (const before of await commit.getAll(...outdated.map(({ ref }) => ref))) {
         if (!before) continue;
-        const bid = following(before, need);
+        const bid = synced(before, need);
         const news = newsOf(before, bid);
         commit.set(db.doc('bids', bid.id), bid);
         if (news) notifyOfBid(commit, 'provider', news, bid);

@@ -1,17 +1,14 @@
 import { isEqual } from 'es-toolkit';
-import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import type { Match } from '../../../domain/model/bids';
 import { isPublished, type PublishedNeed } from '../../../domain/model/events';
-import type { ProviderProfile } from '../../../domain/model/providers';
-import { blockedWith } from '../accounts/blocks';
 import { syncBids } from '../bids/syncBids';
 import type { Backend } from '../core/backend';
 import { transact } from '../core/commit';
 import { fanOut } from '../core/fanOut';
 import { enqueue } from '../jobs/enqueue';
 import type { JobHandler } from '../jobs/kinds';
-import { announce, copiedFrom, refreshRequest, seenFrom, sendRequest } from './requests';
-import { providersFor } from './search';
+import { audienceOf } from './audience';
+import { refreshMatches } from './refreshMatches';
+import { copiedFrom, sendRequest } from './requests';
 
 const matchesOf = ({ db }: Backend, needId: string) =>
   db.all('matches').where('needId', '==', needId);
@@ -24,14 +21,14 @@ export const syncNeed: JobHandler<'syncNeed'> = async (backend, { needId }) => {
   }
 
   if (need.hasBids) await syncBids(backend, need);
-  const [matches, providers] = await Promise.all([
+  const [matches, audience] = await Promise.all([
     matchesOf(backend, needId).get(),
-    eligibleProviders(backend, need),
+    audienceOf(backend.db, need),
   ]);
-  await refreshMatches(backend, need, matches.docs, providers);
+  await refreshMatches(backend, need, matches.docs, audience);
 
   const matched = new Set(matches.docs.map(match => match.get('providerId')));
-  const newcomers = [...providers.values()].filter(
+  const newcomers = [...audience.eligible.values()].filter(
     ({ userId, paused }) => !paused && !matched.has(userId),
   );
   await fanOut(backend, newcomers, (provider, batch, writer) =>
@@ -39,70 +36,6 @@ export const syncNeed: JobHandler<'syncNeed'> = async (backend, { needId }) => {
   );
   await recordReach(backend, need);
 };
-
-async function eligibleProviders({ db }: Backend, need: PublishedNeed) {
-  const [providers, blocked] = await Promise.all([
-    providersFor(db, need),
-    blockedWith(db, need.ownerId),
-  ]);
-  return new Map(
-    providers
-      .filter(({ userId }) => !blocked.has(userId))
-      .map(provider => [provider.userId, provider]),
-  );
-}
-
-/** The profiles of bidders who no longer match, whose requests stay and must show the true distance. */
-async function formerlyEligible(
-  { db }: Backend,
-  matches: Match[],
-  eligible: Map<string, ProviderProfile>,
-) {
-  const refs = matches
-    .filter(({ bidId, providerId }) => bidId && !eligible.has(providerId))
-    .map(({ providerId }) => db.doc('providerProfiles', providerId));
-  const profiles = refs.length === 0 ? [] : await db.firestore.getAll(...refs);
-  return new Map(
-    profiles.map(profile => [profile.id, profile.data() as ProviderProfile | undefined]),
-  );
-}
-
-/** Updates each existing match, and removes one that no longer holds unless its provider has bid. */
-async function refreshMatches(
-  backend: Backend,
-  need: PublishedNeed,
-  matches: QueryDocumentSnapshot<Match>[],
-  providers: Map<string, ProviderProfile>,
-) {
-  const copies = copiedFrom(need);
-  const bidders = await formerlyEligible(
-    backend,
-    copies.open ? matches.map(match => match.data()) : [],
-    providers,
-  );
-  await fanOut(backend, matches, (snapshot, batch, writer) => {
-    const match = snapshot.data();
-    const eligible = providers.get(match.providerId);
-    if (copies.open && !eligible && !match.bidId)
-      return batch.delete(snapshot.ref, { lastUpdateTime: snapshot.updateTime });
-
-    const provider = eligible ?? bidders.get(match.providerId);
-    const invited = eligible?.paused === false && hasAnotherChance(match, need);
-    refreshRequest(batch, writer, snapshot, {
-      ...copies,
-      ...(provider && seenFrom(provider, copies)),
-      ...(invited && { seen: false, dismissed: false, createdAt: writer.now }),
-    });
-    if (invited) announce(writer, 'bid_again', need, match.providerId);
-  });
-}
-
-/** Whether someone else's booking has just fallen through on a need that this provider once bid on. */
-const hasAnotherChance = (match: Match, { cancelledBidId }: PublishedNeed) =>
-  match.need.cancelledBidId !== cancelledBidId &&
-  match.bidId !== null &&
-  match.bidId !== cancelledBidId &&
-  match.bidStatus !== 'pending';
 
 /** Counts the matches, and goes round again if the need changed while they were being written. */
 function recordReach(backend: Backend, synced: PublishedNeed) {

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import type { Offer } from '../../../domain/bidding';
 import type { Clash } from '../../../domain/clashes';
 import type { Match } from '../../../domain/model/bids';
-import { coverageOf, HOUR } from '../../../domain/time';
+import { excessOf } from '../../../domain/offers';
 import { Fact, Figure } from '../../components/Fact';
 import { useFormat } from '../../hooks/useFormat';
+import { hoursCovered } from '../offers/wording';
 
 /** A request's size and distance in words. */
 export function useRequestWords({ event, distanceKm }: Match) {
@@ -58,32 +59,20 @@ export function PriceMark({
         {t('requests.bid.otherCurrency', { currency: event.currency })}
       </Fact>
     );
-  if (need.budgetCap === null || offer.price <= need.budgetCap) return null;
+  const excess = excessOf(offer, { ...need, event });
+  if (excess === 0) return null;
   return (
     <Fact icon="alert-outline" tone="warning">
-      {t('requests.bid.overCap', {
-        excess: format.money(offer.price - need.budgetCap, offer.currency),
-      })}
+      {t('requests.bid.overCap', { excess: format.money(excess, offer.currency) })}
     </Fact>
   );
 }
 
-export function CoverMark({
-  offer,
-  request: { event },
-}: {
-  offer: Pick<Offer, 'availableFrom' | 'availableTo'>;
-  request: Match;
-}) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const [covered, whole] = [coverageOf(offer, event), event.endAt - event.startAt];
+export function CoverMark({ offer, request: { event } }: { offer: Pick<Offer, 'availableFrom' | 'availableTo'>; request: Match }) {
+  const { whole, sentence } = hoursCovered({ ...offer, event }, useFormat());
   return (
-    <Fact icon="clock-check-outline" tone={covered === whole ? 'success' : 'warning'}>
-      {t('requests.bid.covers', {
-        covered: format.number(covered / HOUR),
-        whole: format.number(whole / HOUR),
-      })}
+    <Fact icon="clock-check-outline" tone={whole ? 'success' : 'warning'}>
+      {sentence}
     </Fact>
   );
 }

@@ -6,7 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLive } from '../../hooks/useLive';
 import { useMe } from '../../hooks/useMe';
 import { usePaged } from '../../hooks/usePaged';
-import { useMarked } from '../../hooks/useParcels';
+import { useMarked, useParcels } from '../../hooks/useParcels';
 import { requestLists } from '../../services/api/matches';
 import { providerProfileById } from '../../services/api/profiles';
 
@@ -30,7 +30,9 @@ export function useRequests() {
   const soonUntil = (Math.ceil(Date.now() / DAY) + SOON_DAYS) * DAY;
   const lists = requestLists(me.id, soonUntil, nearKm);
   const stored = usePaged(lists[filter]);
-  const counts = useCounts(lists, stored);
+  // A mark moves its row at once, and the server's counts only when the mark has arrived.
+  const marking = useParcels('mark').some(({ input }) => input.collection === 'matches');
+  const counts = useCounts(lists, { ...stored, fresh: stored.fresh && !marking });
   const marked = useMarked('matches', stored.data);
   const data = useMemo(
     () => marked?.filter(({ dismissed }) => dismissed === (filter === 'dismissed')),
