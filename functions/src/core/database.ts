@@ -20,7 +20,7 @@ export class Database {
   }
 
   allNeeds() {
-    return this.firestore.collectionGroup('needs') as Query<Need>;
+    return this.firestore.collectionGroup('needs') as unknown as Query<Need>;
   }
 
   messages(bidId: string) {
