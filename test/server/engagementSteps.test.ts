@@ -5,6 +5,8 @@ import { jobsIn } from '../../functions/src/jobs/enqueue';
 import { runDueJobs } from '../../functions/src/jobs/runJobs';
 import { market, outcomeOf } from '../support/serverTest';
 
+jest.mock('firebase-functions/logger');
+
 const stored = id => market.get('engagements', id);
 const told = (user, type) => market.list('notifications', { userId: user.id, type });
 
