@@ -2,6 +2,7 @@ import { Refused, type Refusal, type RefusalCode } from '../../../domain/refusal
 
 const CODES: Record<string, RefusalCode> = {
   unavailable: 'unreachable',
+  'permission-denied': 'not_found',
   'functions/deadline-exceeded': 'unreachable',
   'functions/unavailable': 'unreachable',
   'functions/resource-exhausted': 'busy',
