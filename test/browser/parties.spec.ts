@@ -61,7 +61,7 @@ test("a seeker's journey: browse nearby, mark interest, and hear of a move and a
 
   const plan = { ...salsa.plan, place: away(4, 'The Boathouse') };
   await host.call('editEvent', { eventId: salsa.id, plan });
-  await phone.sees('The Boathouse');
+  await expect(phone.card('The Boathouse')).toBeVisible();
   await host.call('cancelEvent', { eventId: salsa.id, reason: 'plans_changed', note: '' });
   await expect(phone.card('Rooftop salsa night')).toContainText('Cancelled');
   await phone.tap(/^Notifications/);

@@ -27,7 +27,7 @@ export function styleOf(palette: Palette): StyleSpecification {
       {
         id: 'sea',
         type: 'background',
-        paint: { 'background-color': palette.primary, 'background-opacity': 0.25 },
+        paint: { 'background-color': palette.primary, 'background-opacity': 0.35 },
       },
       { id: 'land', type: 'fill', source: 'land', paint: { 'fill-color': palette.card } },
       {

@@ -6,8 +6,9 @@ import type { Gazetteer } from './gazetteer';
 /** The larger a town, the farther away it can be and still matter to a pin. */
 const RINGS = [
   { count: 12, people: 0, km: Infinity },
-  { count: 8, people: 20_000, km: 80 },
-  { count: 4, people: 300_000, km: 150 },
+  { count: 16, people: 10_000, km: 60 },
+  { count: 10, people: 60_000, km: 100 },
+  { count: 3, people: 750_000, km: 150 },
 ];
 const FEWEST_PEOPLE = 500;
 

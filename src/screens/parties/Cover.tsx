@@ -20,11 +20,11 @@ interface Props {
 }
 
 /** The top of an event's card: bunting and its day, on a colour that the event keeps everywhere. */
-export function Cover({ listing: { id, startAt, place }, standing, children }: Props) {
+export function Cover({ listing: { title, startAt, place }, standing, children }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const palette = usePalette();
-  const lot = [...id].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const lot = [...title].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   const tone = isOver(standing) ? 'quiet' : TONES[lot % TONES.length]!;
   return (
     <View style={[styles.cover, { backgroundColor: palette[tone] }]}>

@@ -18,7 +18,7 @@ export function Parties() {
   const format = useFormat();
   const now = useNow();
   const radiusKm = useRadius();
-  const { list, periods, period, setPeriod, tallyOf } = useParties(radiusKm);
+  const { list, periods, period, setPeriod } = useParties(radiusKm);
 
   const wider = RADII_KM.find(km => km > radiusKm);
   const showAll = { label: t('parties.blank.showAll'), onPress: () => setPeriod('all') };
@@ -40,10 +40,9 @@ export function Parties() {
               <ChipGroup
                 scrolls
                 label={t('parties.when')}
-                choices={periods.map(value => ({
-                  value,
-                  label: t(`parties.periods.${value}`),
-                  ...tallyOf(value),
+                choices={periods.map(chip => ({
+                  ...chip,
+                  label: t(`parties.periods.${chip.value}`),
                 }))}
                 value={period}
                 onChange={setPeriod}

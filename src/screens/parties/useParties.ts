@@ -40,20 +40,23 @@ export function useParties(radiusKm: number) {
     atMost: around('all'),
   };
   const counts = useCounts(all.hasMore && me.blockedIds.length === 0 ? countable : {}, all);
-  const exact = counts.all !== undefined && counts.all === counts.atMost;
+  const exact = counts.all === counts.atMost && (counts.all ?? Infinity) < COUNT_LIMIT;
 
+  function tallyOf(name: Period): { count?: number; orMore?: boolean } {
+    const loaded = all.data?.filter(belongsTo(name)).length;
+    if (loaded === undefined || holdsAllOf(name)) return { count: loaded };
+    const count = Math.max(loaded, counts[name] ?? 0);
+    if (exact) return { count };
+    return count > 0 ? { count, orMore: true } : {};
+  }
+
+  const { midweek } = bounds;
+  const hasMidweek = midweek.startsFrom < midweek.startsBefore && tallyOf('midweek').count !== 0;
+  const offered = PERIODS.filter(name => name !== 'midweek' || hasMidweek || name === period);
   return {
     period,
     setPeriod,
+    periods: offered.map(value => ({ value, ...tallyOf(value) })),
     list: useNarrowed(needsOwnList ? own : all, belongsTo(period), `${period} ${radiusKm}`),
-    tallyOf(name: Period): { count?: number; orMore?: boolean } {
-      const loaded = all.data?.filter(belongsTo(name)).length;
-      if (loaded === undefined || holdsAllOf(name)) return { count: loaded };
-      const count = Math.max(loaded, counts[name] ?? 0);
-      if (exact && counts.all! < COUNT_LIMIT) return { count };
-      return count > 0 ? { count, orMore: true } : {};
-    },
-    /** Midweek drops out once the weekend follows straight on from tonight. */
-    periods: PERIODS.filter(name => bounds[name].startsFrom < bounds[name].startsBefore),
   };
 }

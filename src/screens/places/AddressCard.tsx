@@ -32,7 +32,7 @@ export function AddressCard({ picker: { place, pinned, townOnly, excess } }: { p
           error={excess ? t('places.tooLong', { count: excess, limit: ADDRESS_MAX }) : undefined}
           autoCapitalize="words"
           multiline
-          lines={pinned.venue.length > ONE_LINE_CHARACTERS ? 3 : 1}
+          lines={2}
           submitBehavior="blurAndSubmit"
           returnKeyType="done"
         />
@@ -40,5 +40,3 @@ export function AddressCard({ picker: { place, pinned, townOnly, excess } }: { p
     </Card>
   );
 }
-
-const ONE_LINE_CHARACTERS = 26;
