@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { Blank } from '../../components/Blank';
+import { Column } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useFormat } from '../../hooks/useFormat';
 import { useMe } from '../../hooks/useMe';
 import { useNow } from '../../hooks/useNow';
+import { SPACE } from '../../theme/tokens';
 import { NotificationRow } from './NotificationRow';
 import { useNotifications } from './useNotifications';
 import { useTargets } from './useTargets';
@@ -23,13 +26,14 @@ export function Notifications() {
         list={list}
         header={
           hasUnread && (
-            <ActionButton
-              kind="outlined"
-              icon="check-all"
-              compact
-              label={t('notifications.markAllRead')}
-              action={markAll}
-            />
+            <Column style={styles.tools}>
+              <ActionButton
+                kind="plain"
+                icon="check-all"
+                label={t('notifications.markAllRead')}
+                action={markAll}
+              />
+            </Column>
           )
         }
         renderRow={notification => (
@@ -52,3 +56,5 @@ export function Notifications() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ tools: { alignItems: 'flex-end', marginVertical: -SPACE.s } });
