@@ -33,8 +33,16 @@ test('a half-typed form and a draft survive offline restarts, and the draft sync
   await phone.tap('Save draft');
   await phone.sees(UNSYNCED);
 
+  // The first save reaches the server, but the connection drops before the answer.
+  let attempts = 0;
+  await phone.page.route('**/marketplace', async route => {
+    if (++attempts > 1) return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
   await phone.setOffline(false);
   await phone.lacks(UNSYNCED);
+  expect(attempts).toBe(2);
   await expect(phone.card('Rooftop birthday')).toHaveCount(1);
   const [draft, ...others] = await market.list('events', { ownerId: owner.id, status: 'draft' });
   expect(others).toEqual([]);
