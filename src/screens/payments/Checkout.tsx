@@ -34,6 +34,11 @@ export function Checkout({ engagement, due }: Props) {
   const footer = (
     <>
       {standing && !checking && <Outcome standing={standing} />}
+      {standing?.inFlight && check.refusal && (
+        <Text role="alert" size="caption" colour="error" centred>
+          {format.refusal(check.refusal)}
+        </Text>
+      )}
       {standing && (standing.inFlight || checking) ? (
         <Button
           needsConnection

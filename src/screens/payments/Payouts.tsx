@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { PayoutAccount } from '../../../domain/model/payments';
 import { ActionButton } from '../../components/ActionButton';
 import { Card } from '../../components/Card';
@@ -8,9 +8,10 @@ import { Row } from '../../components/Layout';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { StaleNotice } from '../../components/Waiting';
+import type { Action } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { usePalette } from '../../theme/scheme';
-import type { Tone } from '../../theme/tokens';
+import { TOUCH_TARGET, type Tone } from '../../theme/tokens';
 import { MoneyLine } from './MoneyLine';
 import { usePayouts } from './usePayouts';
 
@@ -25,45 +26,59 @@ const TONES: Record<PayoutAccount['status'], Tone> = {
 
 export function Payouts() {
   const { t } = useTranslation();
-  const format = useFormat();
   const palette = usePalette();
-  const { account, openSetup } = usePayouts();
-  const title = t('payments.payouts.title');
+  const { account, openSetup, checking, checkAgain } = usePayouts();
+  const { data, refusal } = account;
 
-  if (!account.data) {
-    return (
-      <Card title={title}>
-        <StaleNotice live={account} />
-        {account.refusal?.code === 'offline' && (
-          <Text size="small" colour="quiet">
-            {t('common.notSaved.help')}
-          </Text>
-        )}
-        {!account.refusal && (
-          <ActivityIndicator aria-label={t('common.loading')} color={palette.primary} />
-        )}
-      </Card>
-    );
-  }
-
-  const { status, payouts } = account.data;
-  const isNew = status === 'not_set_up';
   const aside = (
     <Row gap="none">
-      {!account.refusal && (
-        <IconButton
-          icon="refresh"
-          colour="primary"
-          label={t('payments.checkAgain')}
-          onPress={account.retry}
+      {checking ? (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={palette.primary}
+          style={styles.spinner}
         />
+      ) : (
+        !refusal && (
+          <IconButton
+            icon="refresh"
+            colour="primary"
+            label={t('payments.checkAgain')}
+            onPress={checkAgain}
+          />
+        )
       )}
-      <Pill label={t(`payments.payouts.account.${status}`)} tone={TONES[status]} />
+      {data && (
+        <Pill label={t(`payments.payouts.account.${data.status}`)} tone={TONES[data.status]} />
+      )}
     </Row>
   );
+
   return (
-    <Card title={title} aside={aside}>
+    <Card title={t('payments.payouts.title')} aside={aside}>
       <StaleNotice live={account} />
+      {data && <Report account={data} openSetup={openSetup} />}
+      {!data && refusal?.code === 'offline' && (
+        <Text size="small" colour="quiet">
+          {t('common.notSaved.help')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function Report({
+  account: { status, payouts },
+  openSetup,
+}: {
+  account: PayoutAccount;
+  openSetup: Action;
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isNew = status === 'not_set_up';
+  return (
+    <>
       {(status !== 'ready' || payouts.length === 0) && (
         <Text size="small" colour="quiet">
           {t(`payments.payouts.help.${status}`)}
@@ -83,6 +98,8 @@ export function Payouts() {
         icon="open-in-new"
         label={isNew ? t('payments.payouts.setUp') : t('payments.payouts.manage')}
       />
-    </Card>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ spinner: { width: TOUCH_TARGET, height: TOUCH_TARGET } });

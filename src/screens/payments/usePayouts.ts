@@ -1,5 +1,6 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState, Linking } from 'react-native';
+import type { PayoutAccount } from '../../../domain/model/payments';
 import { useAction } from '../../hooks/useAction';
 import { useLive } from '../../hooks/useLive';
 import { payoutAccount, startPayoutSetup } from '../../services/api/payments';
@@ -17,5 +18,14 @@ export function usePayouts() {
   }, [retry]);
 
   const openSetup = useAction(async () => Linking.openURL((await startPayoutSetup({})).url));
-  return { account, openSetup };
+  const [doubted, setDoubted] = useState<PayoutAccount>();
+  return {
+    account,
+    openSetup,
+    checking: doubted === account.data && !account.refusal,
+    checkAgain() {
+      setDoubted(account.data);
+      retry();
+    },
+  };
 }
