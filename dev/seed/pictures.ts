@@ -63,7 +63,8 @@ async function paint(scene: Scene, easel: Easel): Promise<string> {
 /** The `index`th picture of someone's work, as a base64 JPEG. Neighbours differ in scene and colours. */
 export function drawPhoto(category: Category, name: string, index: number): Promise<string> {
   const scenes = SCENES[category];
-  return paint(scenes[index % scenes.length]!, easelFor(name, index));
+  const round = Math.floor(index / scenes.length);
+  return paint(scenes[(index + round) % scenes.length]!, easelFor(name, index));
 }
 
 /** A portrait, as a base64 JPEG. */

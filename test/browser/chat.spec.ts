@@ -111,7 +111,7 @@ test('older messages load on scrolling, one can be reported, and a refused one k
   await write(phone, 'I would rather pay through the app.');
   await write(phone, 'Are you there?');
   await expect(phone.text("can't contact each other")).toHaveCount(2);
-  await phone.tap('Discard');
+  await phone.role('button', 'Discard').first().click();
   await phone.lacks('Are you there?');
   await phone.inspect('chat-refused');
   await phone.back();

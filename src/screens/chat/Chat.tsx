@@ -1,5 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Person } from '../../../domain/model/people';
 import { Notice } from '../../components/Notice';
 import { Loaded, Screen } from '../../components/Screen';
 import { useFormat } from '../../hooks/useFormat';
@@ -7,7 +8,6 @@ import { useLive } from '../../hooks/useLive';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/params';
 import { bidById } from '../../services/api/bids';
-import { blockOf } from '../../services/api/safety';
 import { ChatButtons } from './ChatButtons';
 import { Composer } from './Composer';
 import { Subject } from './Subject';
@@ -21,7 +21,6 @@ export function Chat({ navigation, route }: ScreenProps<'Chat'>) {
   const live = useLive(bidById(bidId));
   const otherSide = live.data?.ownerId === me.id ? 'provider' : 'organizer';
   const other = live.data?.[otherSide];
-  const blocks = useLive(other ? blockOf(me.id, other.id) : null);
 
   useLayoutEffect(() => {
     if (!other) return;
@@ -31,16 +30,16 @@ export function Chat({ navigation, route }: ScreenProps<'Chat'>) {
     });
   }, [navigation, format, other]);
 
-  function footer() {
-    if (other?.deleted) return <Notice text={t('refusals.recipient_gone')} />;
-    if (blocks.data?.length) return <Notice text={t('chat.blocked')} />;
+  function footerFor({ id, deleted }: Person) {
+    if (deleted) return <Notice text={t('refusals.recipient_gone')} />;
+    if (me.blockedIds.includes(id)) return <Notice text={t('chat.blocked')} />;
     return <Composer bidId={bidId} />;
   }
 
   return (
     <Loaded live={live} gone={{ title: t('chat.gone.title'), help: t('chat.gone.help') }}>
       {bid => (
-        <Screen key={bidId} fixed footer={footer()}>
+        <Screen key={bidId} fixed footer={footerFor(bid[otherSide])}>
           <Subject bid={bid} />
           <Transcript bidId={bidId} other={bid[otherSide]} />
         </Screen>

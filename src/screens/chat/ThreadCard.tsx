@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Thread } from '../../../domain/model/chat';
 import { Avatar } from '../../components/Avatar';
 import { ListCard } from '../../components/Card';
-import { Column, Row } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
@@ -41,11 +41,7 @@ export const ThreadCard = memo(function ThreadCard({ thread, when }: Props) {
         >
           {thread.lastSenderId === thread.userId ? t('chat.list.mine', { text }) : text}
         </Text>
-        {count > 0 && (
-          <Column>
-            <Pill tone="primary" label={t('chat.unread', { count })} />
-          </Column>
-        )}
+        {count > 0 && <Pill tone="primary" label={t('chat.unread', { count })} />}
       </Row>
     </ListCard>
   );

@@ -1,11 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, ScrollView, StyleSheet } from 'react-native';
+import { ActivityIndicator, FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import type { Person } from '../../../domain/model/people';
 import { Blank } from '../../components/Blank';
 import { ReportSheet } from '../../components/safety/ReportSheet';
 import { StaleNotice, Waiting } from '../../components/Waiting';
 import { useFormat } from '../../hooks/useFormat';
+import { useOnline } from '../../store/network';
 import { usePalette } from '../../theme/scheme';
 import { SPACE } from '../../theme/tokens';
 import { SentBubble } from './Bubble';
@@ -20,6 +21,7 @@ import { useTranscript } from './useTranscript';
 export function Transcript({ bidId, other }: { bidId: string; other: Person }) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const online = useOnline();
   const name = useFormat().name(other);
   const { list, lines } = useTranscript(bidId);
   const [reportedId, report] = useState<string>();
@@ -48,7 +50,11 @@ export function Transcript({ bidId, other }: { bidId: string; other: Person }) {
   }
   return (
     <>
-      <StaleNotice live={list} />
+      {online && list.refusal && (
+        <View style={styles.content}>
+          <StaleNotice live={list} />
+        </View>
+      )}
       <FlatList
         ref={scroller}
         inverted

@@ -8,7 +8,6 @@ import { useLive } from '../../hooks/useLive';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/params';
 import { profileById } from '../../services/api/profiles';
-import { blockOf } from '../../services/api/safety';
 import { AboutCard } from './AboutCard';
 import { Portfolio } from './photos/Portfolio';
 import { Reviews } from './Reviews';
@@ -32,24 +31,43 @@ export function Profile({ navigation, route }: ScreenProps<'Profile'>) {
 function Page({ profile }: { profile: PublicProfile }) {
   const { t } = useTranslation();
   const me = useMe();
-  const blocks = useLive(profile.id === me.id ? null : blockOf(me.id, profile.id));
-  const introduction = (
+  const summary = (
     <>
-      {blocks.data?.length ? (
+      {me.blockedIds.includes(profile.id) && (
         <Notice tone="warning" text={t('safety.blocked', { name: profile.displayName })} />
-      ) : null}
+      )}
       <Summary profile={profile} />
-      <AboutCard profile={profile} />
     </>
   );
+  const about = <AboutCard profile={profile} />;
   const reviews = profile.role !== 'seeker' && <Reviews profile={profile} />;
+  if (!profile.hasProviderProfile) {
+    return (
+      <Screen>
+        {summary}
+        {about}
+        {reviews}
+      </Screen>
+    );
+  }
 
-  return profile.hasProviderProfile ? (
-    <Portfolio owner={profile} above={introduction} below={reviews} />
-  ) : (
-    <Screen>
-      {introduction}
-      {reviews}
-    </Screen>
+  // Providers open their own page for its photos, so those come before what they wrote.
+  const mine = profile.id === me.id;
+  return (
+    <Portfolio
+      owner={profile}
+      above={
+        <>
+          {summary}
+          {!mine && about}
+        </>
+      }
+      below={
+        <>
+          {mine && about}
+          {reviews}
+        </>
+      }
+    />
   );
 }

@@ -3,7 +3,7 @@ import { caller } from './call';
 import { listIn, type Filter } from './sources';
 
 export const albumsOf = (ownerId: string) =>
-  listIn('albums', [['ownerId', '==', ownerId]], ['createdAt', 'asc']).first(PHOTO_LIMITS.albums);
+  listIn('albums', [['ownerId', '==', ownerId]], ['createdAt', 'desc']).first(PHOTO_LIMITS.albums);
 
 /** Someone's photos, newest first. */
 export const photosOf = (ownerId: string, ...filters: Filter[]) =>

@@ -28,39 +28,37 @@ export function AlbumTabs({ mine, albums, album, photos, openAlbum }: PortfolioS
     else showToast(t('refusals.too_many_albums', { limit }), { kind: 'failed' });
   }
 
+  const create = {
+    icon: 'folder-plus-outline',
+    label: t('profiles.albums.create'),
+    onPress: startAlbum,
+  } as const;
   return (
-    <Column gap="none">
-      <Row spread wrap style={HEADING}>
+    <Column gap="xs">
+      <Row spread wrap>
         <Text role="heading" aria-level={2} size="heading">
           {t('profiles.photos.title')}
         </Text>
-        {mine && (
+        {mine && !album && (
+          <Row>
+            <Button compact kind="plain" {...create} />
+          </Row>
+        )}
+        {mine && album && (
           <Row gap="none">
-            {album && (
-              <>
-                <IconButton
-                  icon="pencil-outline"
-                  colour="primary"
-                  label={t('profiles.albums.rename')}
-                  onPress={() => setTask({ kind: 'name', album })}
-                />
-                <IconButton
-                  icon="delete-outline"
-                  colour="error"
-                  label={t('profiles.albums.delete')}
-                  onPress={() =>
-                    setTask({ kind: 'delete', album, empty: photos.data?.length === 0 })
-                  }
-                />
-              </>
-            )}
-            <Button
-              compact
-              kind="plain"
-              icon="plus"
-              label={t('profiles.albums.create')}
-              onPress={startAlbum}
+            <IconButton
+              icon="pencil-outline"
+              colour="primary"
+              label={t('profiles.albums.rename')}
+              onPress={() => setTask({ kind: 'name', album })}
             />
+            <IconButton
+              icon="delete-outline"
+              colour="error"
+              label={t('profiles.albums.delete')}
+              onPress={() => setTask({ kind: 'delete', album, empty: photos.data?.length === 0 })}
+            />
+            <IconButton colour="primary" {...create} />
           </Row>
         )}
       </Row>
@@ -80,5 +78,3 @@ export function AlbumTabs({ mine, albums, album, photos, openAlbum }: PortfolioS
     </Column>
   );
 }
-
-const HEADING = { minHeight: 32 };

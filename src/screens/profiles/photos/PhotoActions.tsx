@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Person } from '../../../../domain/model/people';
 import type { Photo } from '../../../../domain/model/photos';
@@ -16,18 +15,31 @@ const ICONS = {
 } as const;
 type Kind = keyof typeof ICONS;
 
+/** A task keeps the photo it began with, whatever the viewer shows by the time it is confirmed. */
+export interface PhotoTask {
+  kind: Kind;
+  photo: Photo;
+}
+
 interface Props {
   photo: Photo | undefined;
   owner: Person;
   portfolio: PortfolioState;
+  task: PhotoTask | undefined;
+  setTask(task: PhotoTask | undefined): void;
   onDone(news: string): void;
 }
 
 /** Move and delete for a photo's owner, and report for anyone else. */
-export function PhotoActions({ photo, owner, portfolio: { mine, albums }, onDone }: Props) {
+export function PhotoActions({
+  photo,
+  owner,
+  portfolio: { mine, albums },
+  task,
+  setTask,
+  onDone,
+}: Props) {
   const { t } = useTranslation();
-  // A task keeps the photo it began with, whatever the viewer shows by the time it is confirmed.
-  const [task, setTask] = useState<{ kind: Kind; photo: Photo }>();
   const close = () => setTask(undefined);
   const button = (kind: Kind, label: string) =>
     photo && (

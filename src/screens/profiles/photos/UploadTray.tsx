@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
+import { ActivityIndicator, Image, StyleSheet } from 'react-native';
 import type { RefusalCode } from '../../../../domain/refusals';
 import { ActionButton } from '../../../components/ActionButton';
 import { Button } from '../../../components/Button';
@@ -9,6 +9,7 @@ import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import type { Action } from '../../../hooks/useAction';
 import { useFormat } from '../../../hooks/useFormat';
+import { usePalette } from '../../../theme/scheme';
 import { CONTROL_HEIGHT, SPACE } from '../../../theme/tokens';
 import { discardUploads, retryUploads, useUploads, type FailedUpload } from './uploads';
 
@@ -22,6 +23,7 @@ const FINAL: RefusalCode[] = [
 /** The foot of one's own profile: uploads under way, then any that failed, then the way to add more. */
 export function UploadTray({ addPhotos }: { addPhotos: Action }) {
   const { t } = useTranslation();
+  const palette = usePalette();
   const { waiting, failed, added } = useUploads();
   const [sending] = waiting;
   if (sending) {
@@ -34,8 +36,9 @@ export function UploadTray({ addPhotos }: { addPhotos: Action }) {
           <Text size="small" weight="medium">
             {label}
           </Text>
-          <Meter label={label} share={added / total} />
+          <Meter label={label} share={(added + 0.5) / total} />
         </Column>
+        <ActivityIndicator aria-hidden color={palette.primary} />
       </Row>
     );
   }

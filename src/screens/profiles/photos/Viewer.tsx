@@ -9,7 +9,7 @@ import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../theme/scheme';
 import { SPACE } from '../../../theme/tokens';
 import { Pager, type Size } from './Pager';
-import { PhotoActions } from './PhotoActions';
+import { PhotoActions, type PhotoTask } from './PhotoActions';
 import type { PortfolioState } from './usePortfolio';
 
 interface Props {
@@ -26,6 +26,7 @@ export function Viewer({ portfolio, owner, firstId, onClose }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const { data: photos = [], hasMore, loadMore } = portfolio.photos;
   const [size, setSize] = useState<Size>();
+  const [task, setTask] = useState<PhotoTask>();
   // A toast would lie under the viewer, so what was just done is said here.
   const [news, setNews] = useState('');
 
@@ -48,6 +49,7 @@ export function Viewer({ portfolio, owner, firstId, onClose }: Props) {
   return (
     <Modal
       aria-label={t('profiles.photos.title')}
+      aria-hidden={task !== undefined}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
@@ -60,7 +62,14 @@ export function Viewer({ portfolio, owner, firstId, onClose }: Props) {
           <Text colour="onPhoto" weight="medium" fill>
             {photo && t('profiles.viewer.position', position)}
           </Text>
-          <PhotoActions photo={photo} owner={owner} portfolio={portfolio} onDone={setNews} />
+          <PhotoActions
+            photo={photo}
+            owner={owner}
+            portfolio={portfolio}
+            task={task}
+            setTask={setTask}
+            onDone={setNews}
+          />
         </Row>
         <View
           style={styles.stage}
