@@ -1,7 +1,9 @@
 const onNode = {
   testEnvironment: 'node',
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-  transformIgnorePatterns: ['/node_modules/(?!(kdbush|geokdbush|tinyqueue)/)'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(kdbush|geokdbush|tinyqueue|@react-native-async-storage)/)',
+  ],
   modulePathIgnorePatterns: ['<rootDir>/.dev', '<rootDir>/.cache', '<rootDir>/build'],
 };
 
@@ -13,6 +15,7 @@ const SHIPPED_UNCOMPILED = [
   '@expo/html-elements',
   '@rnmapbox',
   'standard-navigation',
+  '@?firebase',
 ];
 
 const onPhone = platform => ({

@@ -40,6 +40,7 @@ test('a lineup is suggested within the budget and booked whole or not at all', a
   const ticked = phone.page.getByRole('checkbox', { checked: true });
   await expect(phone.button('Book these')).toBeDisabled();
 
+  await phone.tap('Show all 4');
   await phone.role('checkbox', 'Cocina del Norte').click();
   await phone.role('checkbox', 'DJ Marigold').click();
   await expect(tally).toContainText('$2,500.00 + MX$9,000.00');

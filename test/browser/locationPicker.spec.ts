@@ -35,7 +35,7 @@ test('the picker finds an address, and its town follows a pin that is tapped or 
 
   await page.locator('.maplibregl-marker').hover();
   await page.mouse.down();
-  await page.mouse.move(x + 151, y - 140, { steps: 4 });
+  await page.mouse.move(x + 151, y - 125, { steps: 4 });
   await page.mouse.up();
   await phone.sees('Ferry Building, Berkeley, California, United States');
 

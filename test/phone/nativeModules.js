@@ -1,5 +1,5 @@
 // Only the native side of each library is replaced. Their JavaScript and the app's adapters run.
-const { NativeModules } = require('react-native');
+const { NativeModules, Platform } = require('react-native');
 require('@rnmapbox/maps/setup-jest');
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -12,6 +12,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The preset leaves the API level undefined, which react-native-share treats as below 19.
+if (Platform.OS === 'android') jest.spyOn(Platform, 'Version', 'get').mockReturnValue(35);
 
 const picker = () => ({ open: jest.fn(), dismiss: jest.fn() });
 
