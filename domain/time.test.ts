@@ -45,7 +45,7 @@ describe('a party from 22:00 to 03:00 in Rome', () => {
 
   test('shows both days, and its zone to a reader elsewhere', () => {
     expect(formatSpan(party, 'Europe/Rome', 'en-GB', 'Europe/Paris')).toMatch(
-      /14 Jun 2031 · 22:00 – .*15 Jun 2031 · 0?3:00$/,
+      /14\sJun.*22:00 – .*15\sJun.*3:00$/,
     );
     expect(formatSpan(party, 'Europe/Rome', 'en-GB', 'America/New_York')).toMatch(
       /22:00.*\(GMT\+2\)$/,

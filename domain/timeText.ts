@@ -31,6 +31,8 @@ export function zoneLabel(offset: number): string {
   return `GMT${offset > 0 ? '+' : '−'}${hours}${minutes ? `:${minutes}` : ''}`;
 }
 
+const preventLineBreaks = (text: string) => text.replaceAll(' ', '\u00A0');
+
 /** A span in venue time. The zone is named unless the reader's clocks agree with the venue's. */
 export function formatSpan(
   { startAt, endAt }: Span,
@@ -38,11 +40,15 @@ export function formatSpan(
   locale: string,
   readerZone?: string,
 ): string {
-  const text = (epochMs: number, style: TimeStyle) =>
-    formatInstant(epochMs, style, timeZone, locale);
-  const full = (epochMs: number) => `${text(epochMs, 'day')} · ${text(epochMs, 'time')}`;
-  const oneDay = venueDay(startAt, timeZone) === venueDay(endAt, timeZone);
-  const span = `${full(startAt)} – ${oneDay ? text(endAt, 'time') : full(endAt)}`;
+  const formatDay = (epochMs: number) => formatInstant(epochMs, 'day', timeZone, locale);
+  const formatTime = (epochMs: number) => formatInstant(epochMs, 'time', timeZone, locale);
+  const formatDayAndTime = (epochMs: number) =>
+    preventLineBreaks(`${formatDay(epochMs)} · ${formatTime(epochMs)}`);
+  const timeRange = preventLineBreaks(`${formatTime(startAt)} – ${formatTime(endAt)}`);
+  const span =
+    venueDay(startAt, timeZone) === venueDay(endAt, timeZone)
+      ? `${formatDay(startAt)} · ${timeRange}`
+      : `${formatDayAndTime(startAt)} – ${formatDayAndTime(endAt)}`;
   const offset = offsetAt(startAt, timeZone);
   return readerZone && offsetAt(startAt, readerZone) === offset
     ? span

@@ -2,44 +2,50 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useToast } from '../store/toast';
-import { themedStyles } from '../theme/scheme';
+import { themedStyles, usePalette } from '../theme/scheme';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const SHOWN_FOR = 4_000;
+const DURATION_MS = 4_000;
 /** Toasts start below the header, so they never cover Back or the bell. */
 const HEADER_HEIGHT = 64;
-const LOOKS = {
-  done: { name: 'check-circle', colour: 'success' },
-  failed: { name: 'alert-circle', colour: 'error' },
-  news: { name: 'bell-ring', colour: 'primary' },
+const VARIANTS = {
+  done: { icon: 'check-circle', tone: 'success' },
+  failed: { icon: 'alert-circle', tone: 'error' },
+  news: { icon: 'bell-ring', tone: 'primary' },
 } as const;
 
 export function ToastHost() {
   const styles = useStyles();
+  const palette = usePalette();
   const { top } = useSafeAreaInsets();
   const toast = useToast(state => state.toast);
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(hideToast, SHOWN_FOR);
+    const timer = setTimeout(hideToast, DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
   if (!toast) return null;
-  const open = () => {
+  const { icon, tone } = VARIANTS[toast.kind ?? 'done'];
+  const handlePress = () => {
     hideToast();
     toast.onPress?.();
   };
   return (
     <Pressable
       role="status"
-      onPress={open}
-      style={[styles.toast, !toast.onPress && styles.inert, { top: top + HEADER_HEIGHT }]}
+      onPress={handlePress}
+      style={[
+        styles.toast,
+        !toast.onPress && styles.inert,
+        { top: top + HEADER_HEIGHT, backgroundColor: palette[tone] },
+      ]}
     >
-      <Icon size={24} {...LOOKS[toast.kind ?? 'done']} />
-      <Text size="small" weight="medium" fill>
+      <Icon name={icon} size={24} colour="onFill" />
+      <Text size="small" weight="semibold" colour="onFill" fill>
         {toast.text}
       </Text>
     </Pressable>
@@ -57,9 +63,6 @@ const useStyles = themedStyles(palette => ({
     minHeight: CONTROL_HEIGHT,
     padding: SPACE.m,
     borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.card,
     boxShadow: `0 6px 20px ${palette.shadow}`,
   },
   inert: { pointerEvents: 'none' },

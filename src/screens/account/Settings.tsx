@@ -21,6 +21,7 @@ export function Settings() {
   return (
     <Screen>
       <ProfileCard />
+      <AssistantRow />
       <AccountRows />
       <PushSwitches />
       <DisplayChoices />
@@ -42,6 +43,21 @@ function ProfileCard() {
       trailing={<Icon name="chevron-right" size={24} />}
       onPress={() => navigation.navigate('EditProfile')}
     />
+  );
+}
+
+function AssistantRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <MenuGroup>
+      <MenuRow
+        icon="chat-question-outline"
+        title={t('settings.assistant')}
+        subtitle={t('settings.assistantHelp')}
+        onPress={() => navigation.navigate('Assistant')}
+      />
+    </MenuGroup>
   );
 }
 
@@ -103,12 +119,6 @@ function HelpRows() {
   const links = useOperatorLinks();
   return (
     <MenuGroup caption={t('settings.help')}>
-      <MenuRow
-        icon="chat-question-outline"
-        title={t('settings.assistant')}
-        subtitle={t('settings.assistantHelp')}
-        onPress={() => navigation.navigate('Assistant')}
-      />
       <MenuRow
         icon="lifebuoy"
         title={t('settings.support')}
