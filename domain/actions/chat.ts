@@ -7,7 +7,7 @@ export type ChatRefusal = 'recipient_gone';
 
 export const MESSAGE_MAX = 2000;
 
-export const messageText = text(1, MESSAGE_MAX);
+const messageText = text(1, MESSAGE_MAX);
 
 export const chatActions = {
   sendMessage: action({

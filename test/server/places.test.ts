@@ -51,6 +51,12 @@ test('a region or country after the name picks among namesakes', () =>
     'Newcastle NSW 2300': 'Newcastle, New South Wales, Australia',
   }));
 
+test('a large city is found by its initials', () =>
+  expectFirst({ KL: expect.stringMatching(/^Kuala Lumpur/) }));
+
+test('a Mexican state is found by its abbreviation', () =>
+  expectFirst({ 'León, Gto.': expect.stringMatching(/Guanajuato, Mexico$/) }));
+
 test('whatever precedes the town comes back as the venue line', async () => {
   expect((await search('10 Downing Street, London'))[0]).toMatchObject({
     venue: '10 Downing Street',

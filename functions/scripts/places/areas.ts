@@ -43,6 +43,17 @@ const POSTAL_CODES: Record<string, string> = {
   'CA.11': 'SK',
   'CA.12': 'YT',
   'CA.14': 'NU',
+  'MX.01': 'Ags',
+  'MX.05': 'Chis',
+  'MX.09': 'CDMX',
+  'MX.10': 'Dgo',
+  'MX.11': 'Gto',
+  'MX.12': 'Gro',
+  'MX.13': 'Hgo',
+  'MX.15': 'Edomex',
+  'MX.22': 'Qro',
+  'MX.23': 'Q. Roo',
+  'MX.28': 'Tamps',
 };
 
 const countryNamesIn = memoize(

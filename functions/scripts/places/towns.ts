@@ -10,19 +10,22 @@ const GONE = ['PPLH', 'PPLQ', 'PPLW'];
 const UNKNOWN_AREA: AreaRecord = { label: '', names: [], isCountry: false };
 /** Stands in for a population that GeoNames does not know. */
 const FEWEST_PEOPLE = 300;
+/** A city with this population is also indexed by its initials: "KL" for Kuala Lumpur. */
+const MIN_POPULATION_FOR_INITIALS = 1_000_000;
 
 /** A town that has a name in many languages is better known than its size suggests. */
 const renownOf = (population: number, spellings: number) =>
   Math.log10(Math.max(population, FEWEST_PEOPLE)) + Math.log10(1 + spellings) / 2;
 
-function namesOfTown({ name, asciiName, spellings }: GeoName) {
+function getTownNames({ name, asciiName, spellings, population }: GeoName) {
   const isAirportCode = (spelling: string) =>
     /^[A-Z]{3}$/.test(spelling) && spelling !== initialsOf(name);
   const withoutCity = spellings.filter(spelling => `${spelling} City` === name);
+  const initials = population >= MIN_POPULATION_FOR_INITIALS ? [initialsOf(name)] : [];
   return namesOf({
     main: uniq([name, asciiName, ...withoutCity]),
     other: spellings.filter(spelling => !isAirportCode(spelling)),
-    codes: spellings.filter(isAirportCode),
+    codes: [...spellings.filter(isAirportCode), ...initials],
   });
 }
 
@@ -41,7 +44,7 @@ export function writeTowns(folder: string): void {
     timeZone: row.timeZone,
     lat: row.lat,
     lng: row.lng,
-    names: namesOfTown(row),
+    names: getTownNames(row),
     population: row.population,
     renown: renownOf(row.population, row.spellings.length),
     areas: [

@@ -10,7 +10,7 @@ interface Props {
   look: 'mine' | 'theirs' | 'refused';
   text: string;
   /** When it was sent, or how sending stands. */
-  note: string;
+  note?: string;
 }
 
 export function Bubble({ look, text, note }: Props) {
@@ -20,9 +20,11 @@ export function Bubble({ look, text, note }: Props) {
       <Text selectable colour={look === 'mine' ? 'onFill' : 'text'}>
         {text}
       </Text>
-      <Text size="caption" colour={look === 'mine' ? 'onFill' : 'quiet'} style={styles.note}>
-        {note}
-      </Text>
+      {note ? (
+        <Text size="caption" colour={look === 'mine' ? 'onFill' : 'quiet'} style={styles.note}>
+          {note}
+        </Text>
+      ) : null}
     </View>
   );
 }

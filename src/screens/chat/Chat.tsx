@@ -1,5 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MESSAGE_MAX } from '../../../domain/actions/chat';
 import type { Person } from '../../../domain/model/people';
 import { Notice } from '../../components/Notice';
 import { Loaded, Screen } from '../../components/Screen';
@@ -8,6 +9,8 @@ import { useLive } from '../../hooks/useLive';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/params';
 import { bidById } from '../../services/api/bids';
+import { newId } from '../../services/api/call';
+import { post } from '../../store/outbox';
 import { ChatButtons } from './ChatButtons';
 import { Composer } from './Composer';
 import { Subject } from './Subject';
@@ -30,16 +33,27 @@ export function Chat({ navigation, route }: ScreenProps<'Chat'>) {
     });
   }, [navigation, format, other]);
 
-  function footerFor({ id, deleted }: Person) {
+  function sendMessage(text: string) {
+    void post({ action: 'sendMessage', input: { bidId, messageId: newId(), text } });
+  }
+
+  function renderFooter({ id, deleted }: Person) {
     if (deleted) return <Notice text={t('refusals.recipient_gone')} />;
     if (me.blockedIds.includes(id)) return <Notice text={t('chat.blocked')} />;
-    return <Composer bidId={bidId} />;
+    return (
+      <Composer
+        storageKey={`chat/${bidId}`}
+        maxLength={MESSAGE_MAX}
+        placeholder={t('chat.composer.placeholder')}
+        onSend={sendMessage}
+      />
+    );
   }
 
   return (
     <Loaded live={live} gone={{ title: t('chat.gone.title'), help: t('chat.gone.help') }}>
       {bid => (
-        <Screen key={bidId} fixed footer={footerFor(bid[otherSide])}>
+        <Screen key={bidId} fixed footer={renderFooter(bid[otherSide])}>
           <Subject bid={bid} />
           <Transcript bidId={bidId} other={bid[otherSide]} />
         </Screen>

@@ -1,26 +1,22 @@
 import * as v from 'valibot';
-import { messageText } from '../../../domain/actions/chat';
+import { text as textSchema } from '../../../domain/fields';
 import { refusalOfRule } from '../../../domain/refusals';
-import { newId } from '../../services/api/call';
-import { post } from '../../store/outbox';
 import { forget, recall, remember, useRemembered } from '../../store/remembered';
 
-/** A message being written. It survives leaving and restarts, and is sent through the outbox. */
-export function useComposer(bidId: string) {
-  const key = `chat/${bidId}`;
-  const typed = useRemembered(() => recall<string>(key) ?? '');
-  const parsed = v.safeParse(messageText, typed);
+/** A message being written. It is stored under `storageKey`, so it survives leaving and restarts. */
+export function useComposer(storageKey: string, maxLength: number, onSend: (text: string) => void) {
+  const text = useRemembered(() => recall<string>(storageKey) ?? '');
+  const parsed = v.safeParse(textSchema(1, maxLength), text);
   return {
-    typed,
-    type: (text: string) => remember(key, text || undefined),
-    ready: parsed.success,
-    fault: parsed.issues && typed.trim() ? refusalOfRule(parsed.issues[0].message) : undefined,
-    send() {
-      // A second tap can come before the screen has caught up with the first.
-      if (!parsed.success || !recall(key)) return;
-      const input = { bidId, messageId: newId(), text: parsed.output };
-      void post({ action: 'sendMessage', input });
-      forget(key);
+    text,
+    setText: (value: string) => remember(storageKey, value || undefined),
+    isValid: parsed.success,
+    error: parsed.issues && text.trim() ? refusalOfRule(parsed.issues[0].message) : undefined,
+    sendText() {
+      // A second tap can arrive before the re-render that follows the first.
+      if (!parsed.success || !recall(storageKey)) return;
+      onSend(parsed.output);
+      forget(storageKey);
     },
   };
 }

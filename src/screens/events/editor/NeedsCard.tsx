@@ -62,7 +62,7 @@ export function NeedsCard({ form, stored }: Pick<PlanForm, 'form'> & { stored: N
   );
 }
 
-function AddNeedTile({ onAdd }: { onAdd(category: Category): void }) {
+export function AddNeedTile({ onAdd }: { onAdd(category: Category): void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [choosing, setChoosing] = useState(false);

@@ -13,6 +13,7 @@ export type EventRow = Pick<
   | 'timeZone'
   | 'place'
   | 'client'
+  | 'currency'
   | 'status'
   | 'ended'
   | 'engagementIds'

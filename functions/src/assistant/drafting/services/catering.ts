@@ -1,0 +1,111 @@
+import type { Service } from './service';
+
+export const CATERING_SERVICES = {
+  food: {
+    category: 'catering',
+    costWeight: 30,
+    group: 'meal',
+    genericFor: 'category',
+    isSizedByGuests: true,
+    names: { en: 'Catering, Buffet', es: 'Catering, Bufé' },
+    aliases: `food, caterer, catered, meal, cooking, cook, cater, feed, grilling, comida,
+      cocinar, cocina, cocinamos, cocinará, menú, convite`,
+  },
+  foodTruck: {
+    category: 'catering',
+    costWeight: 25,
+    group: 'meal',
+    isSizedByGuests: true,
+    names: {
+      en: `Food truck, Taco truck, Pizza truck, Burger truck, Food van, Burger van, Pizza van,
+        Food stalls, Food vendors, Street food, Food cart, Taco bar, Taco stand`,
+      es: `Food truck, Camión de comida, Camión de tacos, Puesto de tacos, Puestos de comida,
+        Gastroneta`,
+    },
+    aliases: 'foodtruck',
+  },
+  cuisine: {
+    category: 'catering',
+    costWeight: 25,
+    group: 'meal',
+    isSizedByGuests: true,
+    names: {
+      en: `Tacos, Pizza, Sushi, Paella, Burgers, Hog roast, BBQ catering, Barbecue catering`,
+      es: 'Tacos, Taquiza, Pizza, Sushi, Paella, Hamburguesas, Cortador de jamón',
+    },
+  },
+  chef: {
+    category: 'catering',
+    costWeight: 28,
+    group: 'meal',
+    isSizedByGuests: true,
+    names: {
+      en: 'Chef, Private chef, Personal chef',
+      es: 'Chef, Cocinero, Cocinera, Chef privado',
+    },
+  },
+  snacks: {
+    category: 'catering',
+    costWeight: 15,
+    group: 'meal',
+    isSizedByGuests: true,
+    names: {
+      en: `Snacks, Canapés, Appetizers, Finger food, Tapas, Refreshments, Grazing table,
+        Charcuterie, Hors d'oeuvres`,
+      es: 'Aperitivos, Canapés, Tapas, Merienda, Picoteo, Botanas, Bocadillos',
+    },
+    aliases: 'nibbles',
+  },
+  cake: {
+    category: 'catering',
+    costWeight: 4,
+    names: { en: 'Cake, Cupcakes', es: 'Tarta, Pastel, Torta, Cupcakes' },
+    aliases: 'baker, bakery, baking, pastelero, repostería',
+  },
+  desserts: {
+    category: 'catering',
+    costWeight: 5,
+    isSizedByGuests: true,
+    names: {
+      en: `Desserts, Dessert table, Candy bar, Ice cream, Ice cream truck, Ice cream van,
+        Ice cream cart, Chocolate fountain, Cotton candy, Popcorn, Churros`,
+      es: `Postres, Mesa de dulces, Mesa dulce, Helados, Carrito de helados,
+        Fuente de chocolate, Palomitas, Churros`,
+    },
+    aliases: 'dessert, sweets, dulces',
+  },
+  drinks: {
+    category: 'catering',
+    costWeight: 10,
+    group: 'bar',
+    genericFor: 'group',
+    isSizedByGuests: true,
+    names: { en: 'Drinks', es: 'Bebidas' },
+    aliases: 'beverages, bebida',
+  },
+  bar: {
+    category: 'catering',
+    costWeight: 10,
+    group: 'bar',
+    genericFor: 'group',
+    isSizedByGuests: true,
+    names: {
+      en: `Bar service, Bartender, Open bar, Mobile bar, Cocktail bar, Cocktails, Mixologist,
+        Wine, Beer, Champagne`,
+      es: 'Servicio de barra, Barra libre, Barman, Coctelero, Cócteles, Vino, Cerveza',
+    },
+    aliases: 'bar, alcohol, booze, bartending, barra',
+  },
+  coffee: {
+    category: 'catering',
+    costWeight: 4,
+    isSizedByGuests: true,
+    names: { en: 'Coffee, Coffee cart, Coffee bar, Barista', es: 'Café, Barista' },
+  },
+  waiters: {
+    category: 'catering',
+    costWeight: 6,
+    names: { en: 'Waiters, Servers, Wait staff', es: 'Camareros, Meseros' },
+    aliases: 'waiter, waitress, waitstaff, camarero, mesero',
+  },
+} satisfies Record<string, Service>;

@@ -1,0 +1,3 @@
+import { caller } from './call';
+
+export const askAssistant = caller('askAssistant');
