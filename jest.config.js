@@ -42,7 +42,7 @@ module.exports = {
     {
       ...onNode,
       displayName: 'server',
-      testMatch: ['<rootDir>/test/{server,rules,contracts}/**/*.test.ts'],
+      testMatch: ['<rootDir>/test/{server,model,rules,indexes,contracts}/**/*.test.ts'],
     },
     onPhone('android'),
     onPhone('ios'),

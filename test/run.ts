@@ -3,9 +3,10 @@ import { once } from 'node:events';
 import { seedOnce } from '../dev/seed/seedOnce';
 import { onStop, runCommand } from '../dev/stack/command';
 import { pointAt, startEmulators } from '../dev/stack/emulators';
-import { DEV_PORT, portsFrom } from '../dev/stack/ports';
+import { DEV_PORT, portsFrom, PROJECT_ID } from '../dev/stack/ports';
 import { chromiumPath, SetupError } from '../dev/stack/prerequisites';
 import { serveBuild } from '../dev/stack/web';
+import { assertIndexesDeclared } from './indexes/indexUsage';
 
 const TEST_PORT = 4600;
 
@@ -53,5 +54,7 @@ runCommand(async () => {
   const failed = [];
   for (const name of suites) if (!(await run(SUITES[name](args)))) failed.push(name);
   if (failed.length > 0) throw new SetupError(`Failed: ${failed.join(', ')}.`);
+  // The browser and phone suites share this project. Each server test checks its own.
+  if (suite !== 'unit') await assertIndexesDeclared(PROJECT_ID);
   return 0;
 });

@@ -1,3 +1,4 @@
+import { get } from 'es-toolkit/compat';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -31,6 +32,7 @@ export class Market {
   /** In a project of its own no trigger fires, so follow-up work waits for `settle`. */
   constructor(projectId = `demo-${newId()}`, town = townAt(30.27, -97.74)) {
     this.app = initializeApp({ projectId }, newId());
+    this.projectId = projectId;
     this.town = town;
     this.db = new Database(getFirestore(this.app));
     this.backend = {
@@ -70,11 +72,20 @@ export class Market {
     ).data();
   }
 
-  /** The documents of a collection whose fields equal those given. */
-  list(collection, equal = {}) {
-    const all = collection === 'needs' ? this.db.allNeeds() : this.db.all(collection);
-    return rowsOf(
-      Object.entries(equal).reduce((query, [field, value]) => query.where(field, '==', value), all),
+  /**
+   * The documents of a collection whose fields equal those of `filter`. Firestore applies at most
+   * one condition, so that a test's own query never needs a declared index.
+   */
+  async list(collection, filter = {}) {
+    const conditions = Object.entries(filter);
+    let query = collection === 'needs' ? this.db.allNeeds() : this.db.all(collection);
+    if (collection !== 'needs' && conditions.length > 0) {
+      const [fieldPath, value] = conditions[0];
+      query = query.where(fieldPath, '==', value);
+    }
+    const rows = await rowsOf(query);
+    return rows.filter(row =>
+      conditions.every(([fieldPath, value]) => get(row, fieldPath) === value),
     );
   }
 

@@ -1,5 +1,7 @@
-import { Refused } from '../../domain/refusals';
+import { assertIndexesDeclared } from '../indexes/indexUsage';
 import { Market } from './market';
+
+export { getOutcome as outcomeOf } from './outcome';
 
 /** A fresh, empty marketplace for each test of the importing file. */
 export let market;
@@ -8,15 +10,7 @@ beforeEach(() => {
   market = new Market();
 });
 
-afterEach(() => market.close());
-
-/** The code that a call is refused with, or "allowed". Any other failure is thrown. */
-export async function outcomeOf(call) {
-  try {
-    await call;
-    return 'allowed';
-  } catch (error) {
-    if (error instanceof Refused) return error.refusal.code;
-    throw error;
-  }
-}
+afterEach(async () => {
+  await market.close();
+  await assertIndexesDeclared(market.projectId);
+});
