@@ -28,6 +28,31 @@ export function injectFault(
   return { calls, heal: () => void (left = 0) };
 }
 
+/** Simulates the server process dying: every batch and transaction past `afterCommits` fails. */
+export function injectCrash(market, { afterCommits }) {
+  const { firestore } = market.db;
+  const { batch: createBatch, runTransaction } = firestore;
+  let commitCount = 0;
+  const guardCommit =
+    commit =>
+    async (...args) => {
+      commitCount += 1;
+      if (commitCount > afterCommits)
+        throw new InjectedFault(`Crashed after ${afterCommits} commits`);
+      return commit(...args);
+    };
+  firestore.runTransaction = guardCommit(runTransaction.bind(firestore));
+  firestore.batch = () => {
+    const batch = createBatch.call(firestore);
+    return Object.assign(batch, { commit: guardCommit(batch.commit.bind(batch)) });
+  };
+  return { heal: () => void Object.assign(firestore, { batch: createBatch, runTransaction }) };
+}
+
+export function ignoreInjectedFault(error) {
+  if (!(error instanceof InjectedFault)) throw error;
+}
+
 /** The arguments of every call that one method of an adapter gets from now on. */
 export const callsTo = (market, adapterName, method) =>
   injectFault(market, adapterName, method, { times: 0 }).calls;
@@ -38,7 +63,7 @@ export async function settleDespiteFaults(market, wait = 0) {
   let stopped = 0;
   for (;;) {
     const { ran, failures } = await runDueJobs(market.backend);
-    for (const failure of failures) if (!(failure instanceof InjectedFault)) throw failure;
+    failures.forEach(ignoreInjectedFault);
     stopped += failures.length;
     if (ran === 0) return stopped;
   }
