@@ -30,6 +30,7 @@ test('acceptance check 8: after a declined card and a retry, the deposit is paid
   await phone.setOffline(false);
 
   await phone.tap('Pay $200.00');
+  await expect(phone.button('Pay with test card')).toBeVisible();
   await phone.inspect('payment-sheet');
   await phone.tap('Close');
   await phone.sees("The payment wasn't finished");

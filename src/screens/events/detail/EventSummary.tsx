@@ -37,6 +37,7 @@ export function EventSummary({ event, now }: { event: Event; now: number }) {
       )}
       <Column>
         <Fact icon="calendar-outline">{format.span(event, event.timeZone)}</Fact>
+        {event.place && <Fact icon="map-marker-outline">{event.place.city}</Fact>}
         <Fact icon="account-group-outline">{t('events.detail.guests', counted(guestCount))}</Fact>
         {budget !== null && (
           <Fact icon="wallet-outline">
