@@ -1,25 +1,43 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { PROJECT_ID } from '../../dev/stack/ports';
 
-export const FOLDER = '.cache/release';
+const OUTPUT_DIRECTORY = '.cache/release';
+export const TEST_SETTINGS = {
+  FIREBASE_API_KEY: 'test',
+  FIREBASE_PROJECT_ID: PROJECT_ID,
+  MAPBOX_ACCESS_TOKEN: 'test',
+  PRIVACY_URL: 'https://bunting.example/privacy',
+  SUPPORT_EMAIL: 'support@bunting.example',
+  TERMS_URL: 'https://bunting.example/terms',
+};
 
-/** Makes a platform's release JavaScript as its native build would, and lists the files in it. */
-export function bundleForPhone(platform, entry = 'index.js') {
-  mkdirSync(FOLDER, { recursive: true });
-  const file = path.join(FOLDER, `${path.parse(entry).name}.${platform}.js`);
+export const PLATFORMS = ['android', 'ios'];
+
+/** Builds the minified release JavaScript of `entryFile` with Metro, and lists its source files. */
+export function buildReleaseBundle(platform, entryFile = 'index.js') {
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  const bundlePath = path.join(OUTPUT_DIRECTORY, `${path.parse(entryFile).name}.${platform}.js`);
   const options = {
     platform,
     dev: false,
     minify: true,
-    'entry-file': entry,
-    'bundle-output': file,
-    'sourcemap-output': `${file}.map`,
+    config: 'test/release/metro.config.js',
+    'entry-file': entryFile,
+    'bundle-output': bundlePath,
+    'sourcemap-output': `${bundlePath}.map`,
   };
   const flags = Object.entries(options).flatMap(([name, value]) => [`--${name}`, String(value)]);
   execFileSync('npx', ['react-native', 'bundle', ...flags], {
+    env: { ...process.env, ...TEST_SETTINGS },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
-  const { sources } = JSON.parse(readFileSync(`${file}.map`, 'utf8'));
-  return { file, sources: sources.map(source => path.relative('.', source)) };
+  const sourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  return {
+    bundlePath,
+    megabytes: statSync(bundlePath).size / 1e6,
+    sourceMap,
+    sourcePaths: sourceMap.sources.map(source => path.relative('.', source)),
+  };
 }

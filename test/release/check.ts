@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, rmSync, statSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buildSync } from 'esbuild';
 import firebase from '../../firebase.json';
 import { bundleOptions } from '../../functions/scripts/bundle';
-import { bundleForPhone } from './bundles';
+import { buildReleaseBundle, PLATFORMS } from './bundles';
 
-const HERMES_FOLDER = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' }[
+const HERMES_DIRECTORY = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' }[
   process.platform
 ];
-const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMES_FOLDER}/hermesc`;
+const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORY}/hermesc`;
 
 function assertNoTooling(sources, entry) {
   assert.ok(sources.includes(entry), `${entry} is missing from its own bundle`);
@@ -23,18 +23,16 @@ function assertNoTooling(sources, entry) {
   );
 }
 
-function checkPhone(platform) {
-  const { file, sources } = bundleForPhone(platform);
-  assertNoTooling(sources, 'src/App.tsx');
-  execFileSync(HERMESC, ['-emit-binary', '-O', '-w', '-out', `${file}.hbc`, file], {
+function checkPhoneBundle(platform) {
+  const { bundlePath, megabytes, sourcePaths } = buildReleaseBundle(platform);
+  assertNoTooling(sourcePaths, 'src/App.tsx');
+  execFileSync(HERMESC, ['-emit-binary', '-O', '-w', '-out', `${bundlePath}.hbc`, bundlePath], {
     stdio: 'inherit',
   });
-  console.log(
-    `${platform}: ${(statSync(file).size / 1e6).toFixed(2)} MB, compiled by Hermes, with no tooling in it`,
-  );
+  console.log(`${platform}: ${megabytes.toFixed(2)} MB, compiled by Hermes, with no tooling in it`);
 }
 
-/** Copies what the Firebase CLI would upload to another folder, installs it there and loads it. */
+/** Copies what the Firebase CLI would upload to a temporary directory, installs it there and loads it. */
 function checkFunctions() {
   const entry = 'functions/src/index.ts';
   const { metafile } = buildSync({
@@ -64,12 +62,11 @@ function checkFunctions() {
     };
     const names = execFileSync('node', ['--print', list], { cwd, env, encoding: 'utf8' }).trim();
     assert.match(names, /marketplace.*schedule/);
-    console.log(`functions: ${names} load from a folder of their own, with no tooling in them`);
+    console.log(`functions: ${names} load from a directory of their own, with no tooling in them`);
   } finally {
     rmSync(cwd, { recursive: true });
   }
 }
 
-checkPhone('android');
-checkPhone('ios');
+PLATFORMS.forEach(checkPhoneBundle);
 checkFunctions();
