@@ -57,6 +57,10 @@ service cloud.firestore {
       allow get: if isMe(userId);
     }
 
+    match /heldSlots/{userId} {
+      allow get: if isMe(userId);
+    }
+
     match /earnings/{userId} {
       allow get: if isMe(userId);
     }

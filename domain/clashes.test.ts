@@ -1,4 +1,4 @@
-import { clashOf } from './clashes';
+import { findClash } from './clashes';
 
 const inTokyo = (start, end) => ({
   startAt: Date.parse(`2031-06-${start}:00+09:00`),
@@ -14,19 +14,14 @@ test.each([
   ['15T00:00', '15T05:00', null],
 ])('with the 14th blocked, an event from %s to %s at the venue is %s', (start, end, clash) => {
   const settings = { capacity: null, blockedDays: ['2031-06-14'] };
-  expect(clashOf({ eventId: 'new', event: inTokyo(start, end) }, settings, [])).toBe(clash);
+  expect(findClash({ eventId: 'new', event: inTokyo(start, end) }, settings, [])).toBe(clash);
 });
 
 test('a booking clashes only with another event, and only when there is no room for both', () => {
-  const booking = {
-    eventId: 'gala',
-    status: 'confirmed',
-    reconfirmFrom: null,
-    event: inTokyo('14T18:00', '14T22:00'),
-  };
+  const heldSlot = { id: 'gala', ...inTokyo('14T18:00', '14T22:00') };
   const clash = (eventId, capacity) =>
-    clashOf({ eventId, event: inTokyo('14T20:00', '14T23:00') }, { capacity, blockedDays: [] }, [
-      booking,
+    findClash({ eventId, event: inTokyo('14T20:00', '14T23:00') }, { capacity, blockedDays: [] }, [
+      heldSlot,
     ]);
   expect(clash('party', 1)).toBe('booked');
   expect(clash('party', 2)).toBeNull();

@@ -1,5 +1,7 @@
+import { getHeldSlot } from '../../domain/capacity';
 import { MINUTE } from '../../domain/time';
 import type { Backend } from '../../functions/src/core/backend';
+import { rowsOf } from '../../functions/src/core/database';
 import { jobsIn } from '../../functions/src/jobs/enqueue';
 import { runDueJobs } from '../../functions/src/jobs/runJobs';
 
@@ -12,6 +14,15 @@ function earlier(value: unknown, by: number, field = ''): unknown {
   return Object.fromEntries(
     Object.entries(value).map(([key, item]) => [key, earlier(item, by, key)]),
   );
+}
+
+async function refreshHeldSlots({ db }: Backend, eventId: string) {
+  for (const engagement of await rowsOf(db.all('engagements').where('eventId', '==', eventId))) {
+    const slot = getHeldSlot(engagement);
+    if (!slot) continue;
+    const fields = { byEngagementId: { [engagement.id]: slot } };
+    await db.doc('heldSlots', engagement.providerId).set(fields, { merge: true });
+  }
 }
 
 /**
@@ -47,5 +58,6 @@ export async function bringForward(
   for (const record of [...records, ...timers])
     batch.set(db.firestore.doc(record.ref.path), earlier(record.data(), by) as object);
   await batch.commit();
+  await refreshHeldSlots(backend, eventId);
   await runDueJobs(backend);
 }

@@ -4,6 +4,8 @@ import { onStop } from './command';
 import { LOOPBACK } from './emulators';
 import type { Ports } from './ports';
 
+const APP_ROOT = 'dev/browser';
+
 // Libraries ship browser twins of their files. The app's own source has none.
 const extensions = [
   '.web.tsx',
@@ -27,7 +29,7 @@ export function viteConfig(
   return {
     mode,
     configFile: false,
-    root: 'dev/browser',
+    root: APP_ROOT,
     cacheDir: path.resolve('.cache/vite'),
     logLevel: 'error',
     define: {
@@ -59,10 +61,10 @@ export async function serveSource(ports: Ports, host: string): Promise<void> {
   await server.listen();
 }
 
-/** Builds the app for production and serves the result on a free port. Resolves to its address. */
-export async function serveBuild(ports: Ports, outDir: string): Promise<string> {
+/** Builds the page in `root` for production and serves it on a free port. Resolves to its URL. */
+export async function serveBuild(ports: Ports, outDir: string, root = APP_ROOT): Promise<string> {
   const { build, preview } = await import('vite');
-  const config = viteConfig('production', ports, outDir);
+  const config = { ...viteConfig('production', ports, outDir), root };
   await build(config);
   const server = await preview({
     ...config,

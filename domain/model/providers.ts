@@ -1,5 +1,6 @@
 import type { Box } from '../geo';
 import type { Category, Role } from '../roles';
+import type { Span } from '../time';
 import type { Point } from './place';
 
 /** `providerProfiles/{uid}`. The point is the town's centre; the box holds the service circle. */
@@ -42,7 +43,16 @@ export function defaultProviderSettings(userId: string, role: Role): ProviderSet
   return { userId, capacity, blockedDays: [], templates: [] };
 }
 
+/** An event's id with its times. */
+export type Slot = Span & { id: string };
+
+/** `heldSlots/{uid}`: a copy of a provider's booked times, so that a list of requests reads no bookings. */
+export interface HeldSlots {
+  byEngagementId: Record<string, Slot>;
+}
+
 export interface ProviderCollections {
+  heldSlots: HeldSlots;
   providerProfiles: ProviderProfile;
   providerSettings: ProviderSettings;
 }

@@ -63,6 +63,7 @@ export const DOCUMENTS = [
   }),
   row('providerProfiles/provider', { ratingAvg: 2 }, MEMBERS, { forged: [{ ratingAvg: 5 }] }),
   row('providerSettings/provider', { capacity: 1 }, ['provider'], { forged: [{ capacity: -1 }] }),
+  row('heldSlots/provider', { byEngagementId: {} }, ['provider']),
   row('earnings/provider', { userId: 'provider' }, ['provider']),
   row('blocks/provider_rival', { blockerId: 'provider' }, ['provider']),
   row(

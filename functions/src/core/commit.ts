@@ -60,6 +60,11 @@ export class Commit implements Writer {
     this.writes.push(() => this.transaction.update(ref as DocumentReference, fields as object));
   }
 
+  /** Merges `fields` into a document, nested maps included, and creates the document if it is missing. */
+  merge<Doc>(ref: DocumentReference<Doc>, fields: NoInfer<PartialWithFieldValue<Doc>>): void {
+    this.writes.push(() => this.transaction.set(ref, fields, { merge: true }));
+  }
+
   delete<Doc>(ref: DocumentReference<Doc>): void {
     this.writes.push(() => this.transaction.delete(ref));
   }

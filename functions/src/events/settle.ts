@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
+import { getHeldSlot } from '../../../domain/capacity';
 import { clientKeyOf, listOrderOf } from '../../../domain/eventGroups';
 import { deriveEventStatus, isLive } from '../../../domain/eventStatus';
 import { briefOf, listingOf } from '../../../domain/eventViews';
@@ -16,6 +17,7 @@ export function settle(dossier: Dossier): void {
   settleStatus(dossier);
   settleNeeds(dossier);
   settleEngagements(dossier);
+  settleHeldSlots(dossier);
   settleListing(dossier);
   settleEvent(dossier);
 }
@@ -76,6 +78,17 @@ function settleEngagements({ commit, event, engagements, stored }: Dossier) {
     engagement.waitingOn = waitingOn(engagement, commit.now);
     if (stored?.engagements.some(before => isEqual(before, engagement))) continue;
     commit.set(commit.db.doc('engagements', engagement.id), engagement);
+  }
+}
+
+function settleHeldSlots({ commit, engagements, stored }: Dossier) {
+  for (const engagement of engagements) {
+    const before = stored?.engagements.find(({ id }) => id === engagement.id);
+    const slot = getHeldSlot(engagement);
+    if (isEqual(slot, before ? getHeldSlot(before) : null)) continue;
+    commit.merge(commit.db.doc('heldSlots', engagement.providerId), {
+      byEngagementId: { [engagement.id]: slot ?? FieldValue.delete() },
+    });
   }
 }
 

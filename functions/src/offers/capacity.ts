@@ -1,4 +1,5 @@
-import { hasRoom, type Slot } from '../../../domain/capacity';
+import { getHeldSlot, hasRoom } from '../../../domain/capacity';
+import type { Slot } from '../../../domain/model/providers';
 import { Refused } from '../../../domain/refusals';
 import { UNDELIVERED } from '../../../domain/workflow';
 import type { CallerCommit } from '../core/handlers';
@@ -23,6 +24,7 @@ export async function claimSlot(
       .where('event.endAt', '>', slot.startAt)
       .where('event.startAt', '<', slot.endAt),
   );
-  if (!hasRoom(capacity, slot, overlapping))
+  const heldSlots = overlapping.flatMap(engagement => getHeldSlot(engagement) ?? []);
+  if (!hasRoom(capacity, slot, heldSlots))
     throw new Refused(user.id === providerId ? 'at_capacity' : 'provider_busy');
 }

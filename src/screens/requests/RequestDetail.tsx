@@ -26,9 +26,9 @@ export function RequestDetail({ route }: ScreenProps<'RequestDetail'>) {
 /** One request in whichever state its bid is: being written, pending, ended, or never made. */
 function Request({ request, bid }: OpenedRequest) {
   const { t } = useTranslation();
-  const { templates, clashOf } = useWorkload([request]);
+  const { templates, getClash } = useWorkload();
   const [editing, setEditing] = useState(() => hasUnsentBid({ request, bid }));
-  const summary = <RequestSummary request={request} clash={clashOf(request)} />;
+  const summary = <RequestSummary request={request} clash={getClash(request)} />;
 
   if (request.open && (editing || !bid))
     return (

@@ -31,7 +31,7 @@ function MatchedRequests() {
   const navigation = useNavigation();
   const isHome = isProvider(useMe().role);
   const { requests, filters, paused } = useRequests();
-  const { templates, clashOf } = useWorkload(requests.data);
+  const { templates, getClash } = useWorkload();
   const [quickBidId, setQuickBidId] = useState<string | null>(null);
   const quickBidOn = requests.data?.find(({ id }) => id === quickBidId);
 
@@ -70,7 +70,7 @@ function MatchedRequests() {
         renderRow={request => (
           <RequestRow
             request={request}
-            clash={clashOf(request)}
+            clash={getClash(request)}
             onQuickBid={templates.length > 0 ? setQuickBidId : undefined}
           />
         )}
@@ -78,7 +78,7 @@ function MatchedRequests() {
       {quickBidOn && (
         <QuickBidSheet
           request={quickBidOn}
-          clash={clashOf(quickBidOn)}
+          clash={getClash(quickBidOn)}
           templates={templates}
           onClose={() => setQuickBidId(null)}
         />

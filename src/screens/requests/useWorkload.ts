@@ -1,24 +1,19 @@
-import { clashOf } from '../../../domain/clashes';
+import { findClash } from '../../../domain/clashes';
 import type { Match } from '../../../domain/model/bids';
 import { useLive } from '../../hooks/useLive';
 import { useMe } from '../../hooks/useMe';
-import { bookingsDuring, settingsOf } from '../../services/api/providerSettings';
+import { getHeldSlotsSource, settingsOf } from '../../services/api/providerSettings';
 
-/** What the provider brings to these requests: templates, and a calendar that they may clash with. */
-export function useWorkload(requests: Match[] = []) {
+/** The signed-in provider's bid templates, and a test of a request against their calendar. */
+export function useWorkload() {
   const me = useMe();
   const settings = useLive(settingsOf(me.id)).data;
-  const span = {
-    startAt: Math.min(...requests.map(({ event }) => event.startAt)),
-    endAt: Math.max(...requests.map(({ event }) => event.endAt)),
-  };
-  // With no limit on events at once, no booking can clash, so none is read.
-  const bookings = useLive(
-    settings?.capacity && requests.length > 0 ? bookingsDuring(me.id, span) : null,
-  );
+  // With a null capacity no booking can clash, so the slots are not read.
+  const heldSlots = useLive(settings?.capacity ? getHeldSlotsSource(me.id) : null).data;
+  const slots = Object.values(heldSlots?.byEngagementId ?? {});
   return {
     templates: settings?.templates ?? [],
-    clashOf: (request: Match) =>
-      settings && request.open ? clashOf(request, settings, bookings.data ?? []) : null,
+    getClash: (request: Match) =>
+      settings && request.open ? findClash(request, settings, slots) : null,
   };
 }

@@ -7,6 +7,8 @@ const MOST_BOOKINGS = 300;
 
 export const settingsOf = (providerId: string) => documentIn('providerSettings', providerId);
 
+export const getHeldSlotsSource = (providerId: string) => documentIn('heldSlots', providerId);
+
 /** A provider's bookings that overlap a span and are not cancelled. */
 export const bookingsDuring = (providerId: string, { startAt, endAt }: Span) =>
   listIn(
