@@ -10,6 +10,7 @@ export const RATES = {
   upload: { limit: 200, window: HOUR },
   code: { limit: 5, window: HOUR },
   serviceArea: { limit: 20, window: DAY },
+  block: { limit: 100, window: HOUR },
   report: { limit: 30, window: DAY },
 };
 export type RateName = keyof typeof RATES;

@@ -106,5 +106,9 @@ export const accountActions = {
     rate: 'report',
     input: v.strictObject({ target: reportTarget, ...reportFields }),
   }),
-  setBlocked: action({ roles: ROLES, input: v.strictObject({ userId: id, blocked: v.boolean() }) }),
+  setBlocked: action({
+    roles: ROLES,
+    rate: 'block',
+    input: v.strictObject({ userId: id, blocked: v.boolean() }),
+  }),
 };

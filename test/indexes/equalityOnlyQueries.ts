@@ -21,6 +21,7 @@ export const EQUALITY_ONLY_QUERIES = {
   matches: [
     ['eventId', 'providerId'],
     ['open', 'providerId'],
+    ['ownerId', 'providerId'],
   ],
   payments: [
     ['eventId', 'status'],

@@ -76,6 +76,11 @@ describe('submitting', () => {
     await organizer.call('setBlocked', { userId: provider.id, blocked: true });
     expect(await outcomeOf(submit())).toBe('blocked');
   });
+
+  test('a change of category stops a bid even before the request has left the list', async () => {
+    await edit({ needs: [{ ...event.plan.needs[0], category: 'venue' }] });
+    expect(await outcomeOf(submit())).toBe('not_matched');
+  });
 });
 
 test("nobody can revise, keep, withdraw or overwrite a rival's bid", async () => {

@@ -26,6 +26,8 @@ const RATED_CALLS = {
       ...provider.profile,
       service: { ...provider.profile.service, serviceRadiusKm: index },
     }),
+  block: ({ organizer, provider }, index) =>
+    organizer.call('setBlocked', { userId: provider.id, blocked: index % 2 === 1 }),
   report: ({ organizer, provider }) =>
     organizer.call('report', {
       target: { kind: 'person', id: provider.id },

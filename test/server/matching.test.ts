@@ -230,6 +230,16 @@ describe('the address', () => {
     await expectNoAddress(unwelcome);
   });
 
+  test('that was shared is hidden from a bidder for as long as a block lasts', async () => {
+    const provider = await vendor();
+    const event = await market.publish(organizer, { place: hideaway(), shareAddress: true });
+    await market.bid(provider, event.needId);
+    await act(organizer, 'setBlocked', { userId: provider.id, blocked: true });
+    await expectNoAddress(provider);
+    await act(organizer, 'setBlocked', { userId: provider.id, blocked: false });
+    expect((await requestOf(provider, event)).event.exactPlace).toBe(true);
+  });
+
   test.each([{ shareAddress: true }, { visibility: 'public' }])(
     'shows with %o, and is taken back with it',
     async openly => {

@@ -28,25 +28,42 @@ export function injectFault(
   return { calls, heal: () => void (left = 0) };
 }
 
-/** Simulates the server process dying: every batch and transaction past `afterCommits` fails. */
-export function injectCrash(market, { afterCommits }) {
-  const { firestore } = market.db;
+/** Awaits `beforeCommit(kind)` ahead of every batch and transaction. The result removes the hook. */
+function interceptCommits({ db: { firestore } }, beforeCommit) {
   const { batch: createBatch, runTransaction } = firestore;
-  let commitCount = 0;
-  const guardCommit =
-    commit =>
+  const wrapCommit =
+    (kind, commit) =>
     async (...args) => {
-      commitCount += 1;
-      if (commitCount > afterCommits)
-        throw new InjectedFault(`Crashed after ${afterCommits} commits`);
+      await beforeCommit(kind);
       return commit(...args);
     };
-  firestore.runTransaction = guardCommit(runTransaction.bind(firestore));
+  firestore.runTransaction = wrapCommit('transaction', runTransaction.bind(firestore));
   firestore.batch = () => {
     const batch = createBatch.call(firestore);
-    return Object.assign(batch, { commit: guardCommit(batch.commit.bind(batch)) });
+    return Object.assign(batch, { commit: wrapCommit('batch', batch.commit.bind(batch)) });
   };
-  return { heal: () => void Object.assign(firestore, { batch: createBatch, runTransaction }) };
+  return () => void Object.assign(firestore, { batch: createBatch, runTransaction });
+}
+
+/** Simulates the server process dying: every batch and transaction past `afterCommits` fails. */
+export function injectCrash(market, { afterCommits }) {
+  let commitCount = 0;
+  const heal = interceptCommits(market, () => {
+    commitCount += 1;
+    if (commitCount > afterCommits)
+      throw new InjectedFault(`Crashed after ${afterCommits} commits`);
+  });
+  return { heal };
+}
+
+/** Holds back the next batch until `runConcurrentWork` has finished, as a slow server would. */
+export function interleaveBeforeNextBatch(market, runConcurrentWork) {
+  let hasRun = false;
+  interceptCommits(market, async kind => {
+    if (kind !== 'batch' || hasRun) return;
+    hasRun = true;
+    await runConcurrentWork();
+  });
 }
 
 export function ignoreInjectedFault(error) {

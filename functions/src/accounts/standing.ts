@@ -6,6 +6,7 @@ import type { Commit } from '../core/commit';
 import type { Database } from '../core/database';
 import type { Handler } from '../core/handlers';
 import { enqueue } from '../jobs/enqueue';
+import { enqueueRematch } from '../matching/enqueueRematch';
 import { saveUser } from './copies';
 import { phoneCodeOf } from './phone';
 
@@ -39,6 +40,7 @@ export const deleteAccount: Handler<'deleteAccount'> = async commit => {
   commit.delete(serviceOf(db, user));
   commit.delete(db.doc('providerSettings', user.id));
   commit.delete(phoneCodeOf(db, user.id));
+  if (user.hasProviderProfile) enqueueRematch(commit, user.id);
   const subject = { userId: user.id };
   enqueue(commit, 'closeAccount', subject);
   enqueue(commit, 'closeAccount', subject, now + SWEEP_AGAIN_AFTER);
@@ -57,7 +59,7 @@ export async function setSuspended(commit: Commit, userId: string, suspended: bo
   if (service) {
     commit.set(serviceOf(db, user), service);
     commit.delete(serviceOf(db, before));
-    enqueue(commit, 'matchProvider', { providerId: userId });
+    enqueueRematch(commit, userId);
   }
   enqueue(commit, suspended ? 'closeAccount' : 'refreshPerson', { userId });
 }

@@ -15,7 +15,9 @@ export const submitBid: Handler<'submitBid'> = async (commit, { bidId, needId, .
     matchRef,
     db.doc('bids', bidId),
   );
-  if (!match || !isPublished(need)) throw new Refused('not_matched');
+  // A match outlives a change of its need's category until `syncNeed` has run.
+  if (!isPublished(need) || match?.need.category !== need.category)
+    throw new Refused('not_matched');
   if (taken || match.bidStatus === 'pending') throw new Refused('already_bid');
   const [organizer] = await Promise.all([
     commit.find(db.doc('users', need.ownerId)),

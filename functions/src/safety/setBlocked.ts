@@ -5,6 +5,7 @@ import { isOrganizer } from '../../../domain/roles';
 import { withdraw } from '../bids/withdrawBid';
 import type { CallerCommit, Handler } from '../core/handlers';
 import { enqueue } from '../jobs/enqueue';
+import { enqueueRematch } from '../matching/enqueueRematch';
 import { decline } from '../offers/answers';
 
 const BLOCKS_MAX = 1000;
@@ -36,9 +37,22 @@ export const setBlocked: Handler<'setBlocked'> = async (commit, { userId, blocke
   for (const { organizer, provider } of trades) {
     if (!isOrganizer(organizer.role) || !provider.hasProviderProfile) continue;
     if (blocked) await stopPendingBids(commit, organizer, provider);
-    enqueue(commit, 'matchProvider', { providerId: provider.id });
+    await enqueueAddressSync(commit, organizer, provider);
+    enqueueRematch(commit, provider.id);
   }
 };
+
+/** Closed matches and those with a bid outlive a block, and hide the address while it lasts. */
+async function enqueueAddressSync(commit: CallerCommit, organizer: User, provider: User) {
+  const matches = await commit.query(
+    commit.db
+      .all('matches')
+      .where('ownerId', '==', organizer.id)
+      .where('providerId', '==', provider.id),
+  );
+  for (const { needId, open, bidId, event } of matches)
+    if ((bidId || !open) && commit.now < event.endAt) enqueue(commit, 'syncNeed', { needId });
+}
 
 async function stopPendingBids(commit: CallerCommit, organizer: User, provider: User) {
   const { db, user } = commit;

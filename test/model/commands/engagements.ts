@@ -10,6 +10,9 @@ const listUnheld = (state, status) =>
     .list('engagements', { status, reconfirmFrom: null })
     .filter(engagement => !hasOpenProblem(engagement));
 
+const listDeliverable = (state, now) =>
+  listUnheld(state, 'confirmed').filter(({ event }) => event.startAt <= now);
+
 const listParties = engagement => [
   { engagement, side: 'organizer', userId: engagement.ownerId },
   { engagement, side: 'provider', userId: engagement.providerId },
@@ -61,8 +64,7 @@ export const ENGAGEMENT_COMMANDS = {
   },
   markDelivered: {
     weight: 25,
-    listTargets: (state, now) =>
-      listUnheld(state, 'confirmed').filter(({ event }) => event.startAt <= now),
+    listTargets: listDeliverable,
     createRequest: createProviderRequest,
   },
   confirmComplete: {
@@ -74,6 +76,12 @@ export const ENGAGEMENT_COMMANDS = {
     weight: 4,
     listTargets: state => state.list('engagements', { status: UNDELIVERED }).flatMap(listParties),
     createRequest: party => createPartyRequest(party, { reason: 'other', note: '' }),
+  },
+  cancelAfterStart: {
+    action: 'cancelEngagement',
+    weight: 6,
+    listTargets: listDeliverable,
+    createRequest: ({ id, ownerId }) => [ownerId, { engagementId: id, reason: 'other', note: '' }],
   },
   writeReview: {
     weight: 12,
@@ -87,7 +95,7 @@ export const ENGAGEMENT_COMMANDS = {
       createPartyRequest(party, { stars: choose([1, 2, 3, 4, 5]), text: '' }),
   },
   reportProblem: {
-    weight: 10,
+    weight: 15,
     listTargets: (state, now) =>
       state
         .list('engagements')

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { COMMANDS as OPERATOR_COMMANDS } from '../../../functions/src/operator/commands';
 import { DECLINED, SUCCEEDS, swipe } from '../../support/books';
 import { injectFault } from '../../support/faults';
@@ -39,7 +40,7 @@ export const ENVIRONMENT_COMMANDS = {
   upholdProblem: defineOperatorCommand('refund', 3, listOpenProblems),
   rejectProblem: defineOperatorCommand('keep', 3, listOpenProblems),
   removeContent: defineOperatorCommand('remove', 3, state =>
-    state.list('reports', { status: 'open' }),
+    sortBy(state.list('reports', { status: 'open' }), ['createdAt']),
   ),
 
   /** The server learns the outcome only from a later `confirmPayment` or reconciliation. */
