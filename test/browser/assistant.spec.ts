@@ -100,6 +100,16 @@ test('an answer has a button that opens its screen', async ({ market, phoneOf })
   await phone.sees('Pause new requests');
 });
 
+test('a reply below a long list scrolls into view', async ({ market, phoneOf }) => {
+  const phone = await openAssistant(await phoneOf(await market.join('owner')));
+  await phone.tap('What do I need for a wedding?');
+  await phone.sees('Photographer');
+
+  await sendMessage(phone, 'music festival for 2,000 people, $90k');
+
+  await expect(phone.role('heading', 'Festival')).toBeInViewport();
+});
+
 test('an unknown question offers topics that can be tapped', async ({ market, phoneOf }) => {
   const phone = await openAssistant(await phoneOf(await market.join('seeker')));
   await sendMessage(phone, 'What is the capital of Peru?');

@@ -18,6 +18,8 @@ const MAX_RELATED_TOPICS = 2;
 const RELATED_SCORE_RATIO = 0.6;
 /** Another role's topic wins when its score is this many times that of the asker's best. */
 const OTHER_ROLE_SCORE_RATIO = 2;
+/** A lower score, such as that of the concept `event` alone, does not identify another role's topic. */
+const MIN_OTHER_ROLE_SCORE = 2;
 
 export const getMainQuestions = (role: Role, language: Language) =>
   TOPICS.filter(({ id, roles }) => MAIN_TOPIC_IDS.includes(id) && roles.includes(role)).map(
@@ -41,7 +43,7 @@ export function answerQuestion(
   const [best, ...others] = ranked.filter(({ topic }) => topic.roles.includes(role));
   const suggestions = getMainQuestions(role, language);
 
-  if (!bestOverall) {
+  if (!bestOverall || (!best && bestOverall.score < MIN_OTHER_ROLE_SCORE)) {
     if (question.concepts.has('thanks')) return { text: texts.thanks };
     const isGreeting = question.concepts.has('assistant') && question.unknownWordCount === 0;
     return { text: isGreeting ? texts.greeting : texts.unknown, suggestions };

@@ -96,6 +96,12 @@ describe('revisions', () => {
     );
   });
 
+  test("an exclusion keeps the user's own caps, even over the budget", () => {
+    const needs = draft.needs.map(need => ({ ...need, budgetCap: 5000_00 }));
+    const revised = sendMessage('no DJ', { draft: { ...draft, needs } }).draft;
+    expect(revised.needs[0].budgetCap).toBe(5000_00);
+  });
+
   test('an added service gets a share of the same budget', () => {
     const { needs } = reviseDraft('add a magician');
     expect(needs.at(-1)).toMatchObject({ note: 'Magician', budgetCap: expect.any(Number) });

@@ -75,6 +75,8 @@ describe('exclusions', () => {
     ['graduation, my uncle is doing the food', 'catering'],
     ['wedding, my cousin will DJ', 'performance'],
     ['wedding, the venue and the flowers are sorted', 'venue'],
+    ['wedding at the Hilton', 'venue'],
+    ['graduation, homemade food', 'catering'],
     ['boda sin fotógrafo', 'other'],
     ['boda, la comida la hace mi tío', 'catering'],
   ])('%j has no %s need', (description, category) => {
@@ -84,6 +86,8 @@ describe('exclusions', () => {
 
   test.each([
     ["wedding, we don't have a venue", 'Venue'],
+    ['wedding, we have everything but a DJ', 'DJ'],
+    ['wedding, we have a venue and a DJ is needed', 'DJ'],
     ['wedding, no venue yet', 'Venue'],
     ['wedding, no DJ but a band', 'Band'],
     ['birthday, no cake, a taco truck', 'Taco truck'],

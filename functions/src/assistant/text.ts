@@ -41,18 +41,23 @@ export function createTermMatcher<Value>(entries: (readonly [term: string, value
     }));
 }
 
-const MIN_LENGTH_FOR_TWO_EDITS = 8;
+interface SpellCheckOptions {
+  /** A shorter word keeps all of its letters: "play" never becomes "pay". */
+  minFreeEditLength: number;
+  /** A shorter word is corrected by one edit at most. */
+  minTwoEditLength: number;
+}
 
-/**
- * Creates a function that returns the nearest word of `vocabulary`, or its argument if none is near.
- * A word shorter than `minFreeEditLength` keeps all of its letters: "play" never becomes "pay".
- */
-export function createSpellChecker(vocabulary: string[], minFreeEditLength: number) {
+/** Creates a function that returns the nearest word of `vocabulary`, or its argument if none is near. */
+export function createSpellChecker(
+  vocabulary: string[],
+  { minFreeEditLength, minTwoEditLength }: SpellCheckOptions,
+) {
   const knownWords = new Set(vocabulary);
   const wordsByInitial = groupBy([...knownWords], word => word.charAt(0));
   return (word: string): string => {
     if (word.length < 3 || knownWords.has(word)) return word;
-    const maxEdits = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+    const maxEdits = word.length >= minTwoEditLength ? 2 : 1;
     const isPlausible = (known: string) =>
       Math.abs(known.length - word.length) <= maxEdits &&
       (word.length >= minFreeEditLength || [...word].every(letter => known.includes(letter)));

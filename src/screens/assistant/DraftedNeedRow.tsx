@@ -29,12 +29,11 @@ export function DraftedNeedRow({
     budgetCap === null
       ? t('offers.noCap')
       : t('events.need.cap', { amount: format.money(budgetCap, currency) });
-  const subtitle = `${categoryName} · ${cap}`;
   return (
     <Row role="listitem" gap="none">
       <Pressable
         role="button"
-        aria-label={t('assistant.draft.editNeed', { need: `${title}, ${subtitle}` })}
+        aria-label={t('assistant.draft.editNeed', { need: `${title}, ${categoryName}, ${cap}` })}
         onPress={onEdit}
         style={({ pressed }) => [styles.summary, pressed && PRESSED]}
       >
@@ -43,9 +42,14 @@ export function DraftedNeedRow({
           <Text weight="medium" numberOfLines={3}>
             {title}
           </Text>
-          <Text size="small" colour="quiet">
-            {subtitle}
-          </Text>
+          <Row wrap style={styles.details}>
+            <Text size="small" colour="quiet">
+              {categoryName}
+            </Text>
+            <Text size="small" colour={budgetCap === null ? 'quiet' : 'text'} weight="medium">
+              {cap}
+            </Text>
+          </Row>
         </Column>
       </Pressable>
       <IconButton
@@ -59,6 +63,7 @@ export function DraftedNeedRow({
 }
 
 const styles = StyleSheet.create({
+  details: { rowGap: 0 },
   summary: {
     flex: 1,
     flexDirection: 'row',

@@ -63,7 +63,9 @@ const PER_GUEST_SUFFIX = new RegExp(
 const LIMIT_PREFIX = new RegExp(
   `${matchAny('under, max, maximum, no more than, at most, we have, i have, got, tenemos, tengo, maximo, no mas de, menos de')} $`,
 );
-const LIMIT_SUFFIX = new RegExp(`^ ${matchAny('max, tops, total, all in, como maximo, en total')}`);
+const LIMIT_SUFFIX = new RegExp(
+  `^ ${matchAny('max, tops, total, all in, for everything, para todo, como maximo, en total')}`,
+);
 const CLAUSE_END = /^(?:$|[,.;!?])/;
 const MIN_UNLABELED_BUDGET = 500;
 

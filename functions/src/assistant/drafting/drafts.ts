@@ -146,7 +146,14 @@ export function reviseDraft(
   );
   const needs = [...retained, ...added].slice(0, EVENT_LIMITS.needs);
   const budget = newBudget ?? draft.budget;
-  return { title: draft.title, guestCount, budget, currency, needs: assignCaps(needs, budget) };
+  const affectsCaps = newBudget !== null || requested.length > 0;
+  return {
+    title: draft.title,
+    guestCount,
+    budget,
+    currency,
+    needs: affectsCaps ? assignCaps(needs, budget) : needs,
+  };
 }
 
 function updateGuestSuffix(

@@ -26,7 +26,9 @@ const MISSING_PREFIX = new RegExp(
     `${matchAny(`(?:will|well|to|must|should|can we|lets|gonna) have, (?:dont|do not) forget,
       (?:cant|cannot) (?:[a-z]+ ){1,2}without, still no, (?:have|got) no, (?:nobody|no one) (?:[a-z]+ ?){1,2},
       (?:someone|somebody) (?:[a-z]+ ?){1,3}, do (?:i|we), make it, alguien que (?:[a-z]+ ?){1,3},
-      no (?:tenemos|tengo|hemos [a-z]+), no puede faltar, no olvides`)})${MODIFIERS}`,
+      no (?:tenemos|tengo|hemos [a-z]+), no puede faltar, no olvides,
+      (?:have|got|booked) everything (?:but|except|except for), (?:tenemos|tengo) todo (?:menos|excepto),
+      everything(?: is|s) [a-z]+ (?:but|except|except for)`)})${MODIFIERS}`,
 );
 const BARE_NEGATION_PREFIX = new RegExp(
   `${matchAny('no, not, without, w/o, minus, neither, nor, sin, ni, nada de')}${MODIFIERS}`,
@@ -38,7 +40,7 @@ const EXCLUSION_PREFIX = new RegExp(
       leave out, take out, get rid of, instead of, (?<!more )than, replace, swap, except(?: for)?,
       apart from, other than, (?:everything|anything) but, already [a-z]+,
       (?:we|i|weve|ive|it|venue|hall|hotel) (?:have|has|got|own), have got, booked, hired, found, secured,
-      reserved, own, (?:my|our) [a-z]+(?: is|s) an?, (?:my|our) (?:friend|cousin|brother|uncle|neighbou?r)s(?= $),
+      reserved, own, home ?made, diy, (?:my|our) [a-z]+(?: is|s) an?, (?:my|our) (?:friend|cousin|brother|uncle|neighbou?r)s(?= $),
       (?:no|tampoco) (?:[a-z]+ ){0,2}(?:necesit[a-z]+|quier[a-z]+|queremos|falta), ya (?:[a-z]+ )?(?:tenemos|tengo|hay|(?:reserv|contrat)[a-z]+), tenemos, tengo, contamos con,
       quita(?:r|me)?, elimina, en vez del?, en lugar del?, excepto, menos, salvo, propi[oa]s?,
       encarg[a-z]+ del?, ocup[a-z]+ del?, (?<!no )(?:hacen?|haran?|hago|hacemos)(?! falta), va a (?:hacer|traer|preparar),
@@ -47,11 +49,12 @@ const EXCLUSION_PREFIX = new RegExp(
 );
 const REQUEST_PREFIX = new RegExp(`${REQUEST} (?:${DETERMINER} )*$`);
 
-const MISSING_SUFFIX = /^ (?:(?:booked|sorted) )?(?:yet|todavia|aun)\b/;
+const MISSING_SUFFIX = new RegExp(`^ ${matchAny('(?:booked |sorted )?yet, todavia, aun')}`);
+const REQUEST_SUFFIX = /^ (?:(?:is|are) (?:still )?(?:needed|a must)|would be)\b/;
 const EXCLUSION_SUFFIX = new RegExp(
   `^[:?]? (?:${matchAny('is, are, has, have, been, was, will, be, being, all, both, already, ya, esta, estan, l[oa]s?')} )*` +
     matchAny(`booked, sorted, covered, handled, arranged, done, provided, included, reserved, secured,
-      hired, taken care of, paid for, lined up, (?:not|isnt|arent) (?:needed|necessary|required), unnecessary, no thanks, (?<=is )an? (?:[a-z]+ )?(?:friend|gift), no need(?! for),
+      hired, taken care of, paid for, lined up, (?:not|isnt|arent) (?:needed|necessary|required), unnecessary, no(?=[.,;!]|$), provides, includes, no thanks, (?<=is )an? (?:[a-z]+ )?(?:friend|gift), no need(?! for),
       myself, ourselves, (?:reservad|contratad|cubiert|resuelt|incluid|list)[oa]s?,
       (?<=l[oa]s? )(?:tenemos|tengo|hace[a-z]*|hago|hara|pone[a-z]*|pongo|trae[a-z]*|prepara[a-z]*|lleva[a-z]*),
       (?:se|me|nos) (?:encarg|ocup)[a-z]+, corre por, no hace falta(?! [a-z]), no es necesari[oa]`),
@@ -87,16 +90,14 @@ export function findExcludedMentions<Mention extends TermMatch<unknown>>(
   text: string,
   mentions: Mention[],
 ): Mention[] {
-  const separators = mentions
-    .slice(1)
-    .map((mention, index) => text.slice(mentions[index]!.end, mention.start));
+  const separators = getSeparators(text, mentions);
 
   return mentions.flatMap((mention, index) => {
     const textBefore = getTextBefore(text, mention);
     const textAfter = text.slice(mention.end);
     if (MISSING_PREFIX.test(textBefore) || MISSING_SUFFIX.test(textAfter)) return [];
 
-    const following = takeListSeparators(separators.slice(index));
+    const following = getListSeparators(text, mentions.slice(index));
     if (EXCLUSION_PREFIX.test(textBefore))
       return mentions.slice(index, index + following.length + 1);
     if (BARE_NEGATION_PREFIX.test(textBefore)) {
@@ -124,8 +125,20 @@ const MAX_CUE_LENGTH = 70;
 const getTextBefore = (text: string, { start }: TermMatch<unknown>) =>
   text.slice(Math.max(0, start - MAX_CUE_LENGTH), start);
 
-/** Returns the leading `separators` that form one list, which ends at its last conjunction. */
-function takeListSeparators(separators: string[]): string[] {
-  const list = takeWhile(separators, separator => LIST_SEPARATOR.test(separator));
-  return dropRightWhile(list, separator => COMMA_ONLY.test(separator));
+const getSeparators = (text: string, mentions: TermMatch<unknown>[]) =>
+  mentions.slice(1).map((mention, index) => text.slice(mentions[index]!.end, mention.start));
+
+/** Returns the separators of the list that starts at `mentions[0]`. */
+function getListSeparators(text: string, mentions: TermMatch<unknown>[]): string[] {
+  const getTextAfter = (index: number) => text.slice(mentions[index]!.end);
+  const separators = takeWhile(
+    getSeparators(text, mentions),
+    (separator, index) =>
+      LIST_SEPARATOR.test(separator) && !REQUEST_SUFFIX.test(getTextAfter(index + 1)),
+  );
+  const endsSentence = /^(?:$|[.;!])/.test(getTextAfter(separators.length));
+  // Within a sentence, a comma after the last conjunction starts a new clause.
+  return endsSentence
+    ? separators
+    : dropRightWhile(separators, separator => COMMA_ONLY.test(separator));
 }

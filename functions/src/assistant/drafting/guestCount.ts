@@ -7,7 +7,7 @@ const ALL_GUESTS = matchAny(`guests?, people, persons?, ppl, pax, attendees?, pa
   folks, visitors, delegates, invitees, of us, attending, coming, invited, seats, invitad[oa]s,
   personas, asistentes, comensales, participantes`);
 const SOME_GUESTS = matchAny(`adults, kids, children, teens, teenagers, toddlers, girls, boys, guys,
-  women, men, ladies, friends, relatives, family, cousins, neighbou?rs, classmates, students,
+  women, men, ladies, friends, mates, relatives, family, cousins, neighbou?rs, classmates, students,
   teachers, parents, employees, staff, colleagues, co ?workers, clients, members, runners, players,
   fans, adult[oa]s, nin[oa]s, chic[oa]s, amig[oa]s, familiares, vecinos, alumnos, estudiantes,
   emplead[oa]s, companer[oa]s, clientes, corredores`);

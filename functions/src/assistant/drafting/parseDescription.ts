@@ -39,12 +39,16 @@ const STYLE_SUFFIX = new RegExp(`^ (?:de )?(${STYLE})`);
 
 const EXHAUSTIVE_CUE = new RegExp(
   matchAny(`(?:only|just) (?:need|want|looking for), (?:need|want) (?:only|just), all (?:i|we) need,
-    nothing else, everything else is, solo (?:me |nos )?(?:necesit|quier|quer|busc|falt)[a-z]+,
+    nothing else, everything else is, (?:have|got|booked) everything, (?:tenemos|tengo) todo,
+    solo (?:me |nos )?(?:necesit|quier|quer|busc|falt)[a-z]+,
     (?:necesito|necesitamos) solo, nada mas`),
 );
 const FOLLOW_UP_CUE = new RegExp(
   `^(?:please |can you )?${matchAny('add, also, and, remove, drop, anade, agrega, tambien, quita, elimina')}`,
 );
+/** A proper noun or a possessive in the original text: "at the Hilton", "at grandma's". */
+const NAMED_VENUE =
+  /\bat [Tt]he \p{Lu}|\bat (?:my )?\p{L}+['’]s\b|\ben el (?:Hotel|Restaurante) \p{Lu}/u;
 const CHILD_AGE = new RegExp(
   matchAny(`(?:[1-9]|1[0-2]) (?:years? olds?|yo|(?:st|nd|rd|th) (?:birthday|bday)|an(?:it)?os),
     (?:turning|turns|cumple) (?:[1-9]|1[0-2])`),
@@ -96,7 +100,7 @@ export function parseDescription(description: string, defaultCurrency: string): 
     value ? [{ value, ...range }] : [],
   );
   const excludedIds = findExcludedMentions(text, mentions).map(({ value }) => value.serviceId);
-  if (hasOwnVenue(text)) excludedIds.push('venue');
+  if (hasOwnVenue(text) || NAMED_VENUE.test(description)) excludedIds.push('venue');
   if (/\bpot ?luck\b/.test(text)) excludedIds.push('food');
   if (/\b(?:byob|alcohol free|dry wedding)\b/.test(text)) excludedIds.push('bar');
 

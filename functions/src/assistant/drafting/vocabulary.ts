@@ -37,11 +37,12 @@ const NEAR_MISSES =
   organizando, organizamos, celebrate, celebrating, celebrar, celebramos, invite, invited, invitar,
   invitadas, persona, person, graduate, graduates, coordinate, confirmation, reservation, conversation,
   marked, prior, traer, cantar, center, centre, local, parte, cuarto, cuarenta, contratar, personal,
-  bringing, making, interested, providing, entrada, entradas, primo, prima, pasado, sister, mother, comision, spacious`);
+  bringing, making, interested, providing, entrada, entradas, primo, prima, pasado, sister, mother,
+  brother, brothers, father, daughter, parents, themed, formal, casual, beach, small, large, fancy`);
 export const DESCRIPTION_WORDS = new Set([...VOCABULARY, ...NEAR_MISSES]);
 const correctWord = createSpellChecker(
   VOCABULARY.filter(word => word.length >= MIN_CORRECTION_LENGTH),
-  MIN_CORRECTION_LENGTH + 1,
+  { minFreeEditLength: 7, minTwoEditLength: 10 },
 );
 
 export const correctSpelling = (text: string) =>

@@ -7,7 +7,7 @@ export const ACTION_CONCEPTS = {
   },
   block: {
     en: `block, ban, blacklist, stop someone, stop a user, make it stop, leave me alone,
-      keeps messaging, stop messaging`,
+      keeps messaging, stop messaging, black out, blackout`,
     es: 'bloquear, bloqueo, vetar, deje de escribirme',
   },
   browse: {
@@ -17,7 +17,7 @@ export const ACTION_CONCEPTS = {
   cancel: {
     en: `cancel, cancellation, call off, back out, pull out, drop out, bail, get out of,
       cant make it, cant do, sick, scrap, fire, is off, not happening, no longer happening,
-      thing off, call it off, calling it off`,
+      thing off, call it off, calling it off, event down, listing down, it down, unpublish`,
     es: 'cancelar, cancelación, anular, suspender, echarme atrás, no puedo ir, enfermo',
   },
   change: {
@@ -42,7 +42,8 @@ export const ACTION_CONCEPTS = {
     es: 'dar por completada, doy por completada',
   },
   create: {
-    en: `create, make, new, start, set up, setup, plan, organize, organise, throw, hosting`,
+    en: `create, make, new, start, set up, setup, plan, organize, organise, throw, hosting,
+      steps to`,
     es: `crear, creo, nuevo, nueva, organizar, organizo, empezar, planear, montar, configurar`,
   },
   decline: {
@@ -60,8 +61,8 @@ export const ACTION_CONCEPTS = {
   },
   duplicate: {
     en: `duplicate, copy, clone, repeat, reuse, recurring, same again, same event, same party,
-      again next`,
-    es: 'duplicar, copiar, clonar, repetir, repito, reutilizar',
+      again next, last years, previous event`,
+    es: 'duplicar, copiar, clonar, repetir, repito, reutilizar, evento anterior',
   },
   export: {
     en: `export, download, csv, spreadsheet, excel, accountant, accounting, tax, bookkeeping,
@@ -103,7 +104,8 @@ export const ACTION_CONCEPTS = {
   },
   notReceived: {
     en: `no, not getting, not receiving, not seeing, dont get, dont see, dont i get,
-      dont i see, havent, nobody, no one, none, nothing, zero, empty, more, arent, isnt`,
+      dont i see, havent, nobody, no one, none, nothing, zero, empty, more, arent, isnt,
+      hasnt, has anyone, didnt get`,
     es: `no recibo, no me llegan, no me llega, no llegan, no tengo, no veo, no hay,
       no me salen, no me aparecen, nadie, ninguna, ningún, vacío, más`,
   },

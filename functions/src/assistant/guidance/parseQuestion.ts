@@ -35,7 +35,6 @@ const STOP_WORDS = {
   ],
 };
 const MAX_PHRASE_LENGTH = 4;
-const MIN_FREE_EDIT_LENGTH = 5;
 
 const tokenize = (text: string) => splitWords(normalizeText(text));
 
@@ -61,7 +60,7 @@ const getLexicon = memoize((language: Language) => {
   return {
     stopWords,
     isKnown: (word: string) => knownStems.has(stemWord(word)),
-    correctWord: createSpellChecker(vocabulary, MIN_FREE_EDIT_LENGTH),
+    correctWord: createSpellChecker(vocabulary, { minFreeEditLength: 5, minTwoEditLength: 8 }),
     // The exact form takes precedence, because "book" and "booking" share a stem.
     findConcept: (words: string[]) =>
       conceptsByPhrase.get(words.join(' ')) ?? conceptsByStem.get(stemPhrase(words)),

@@ -184,9 +184,9 @@ export const SUBJECT_CONCEPTS = {
     en: `problem, dispute, complain, complaint, issue, no show, didnt show, never showed,
       didnt turn up, didnt come, never came, doesnt show, went wrong, terrible, bad job,
       unhappy, concede, awful, horrible, poor service, not as agreed, arrived late,
-      was late`,
+      was late, didnt deliver, never delivered, wasnt delivered`,
     es: `problema, disputa, queja, reclamar, reclamación, no se presentó, no se presenta,
-      no vino, no apareció, salió mal, horrible, fatal, llegó tarde`,
+      no vino, no apareció, salió mal, horrible, fatal, llegó tarde, no cumplió`,
   },
   profile: { en: 'profile, bio, name, about me', es: 'perfil, biografía, presentación, nombre' },
   provider: {

@@ -12,7 +12,8 @@ export const BOOKING_TOPICS: Topic[] = [
     id: 'bookingSteps',
     roles: TRADERS,
     screen: 'Bookings',
-    patterns: 'booking, status, status booking, see booking, status gig',
+    patterns: `booking, status, status booking, see booking, status gig, status pay deposit,
+      status accept`,
     en: {
       question: 'How do I track a booking?',
       answer:
