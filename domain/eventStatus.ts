@@ -1,5 +1,5 @@
 import type { Engagement } from './model/engagements';
-import type { Event, EventStatus, Need } from './model/events';
+import type { Event, EventCounters, EventStatus, Need } from './model/events';
 
 export const LIVE_STATUSES: EventStatus[] = ['open', 'booking', 'confirmed'];
 
@@ -10,16 +10,21 @@ export const isLive = (event: Pick<Event, 'status'>) => LIVE_STATUSES.includes(e
 export const isOngoing = (event: Pick<Event, 'status' | 'ended' | 'endAt'>, now: number) =>
   isLive(event) && !event.ended && now < event.endAt;
 
+/** What `needs` and `engagements` contribute to their event's counters. */
+export function countRecords(needs: Need[], engagements: Engagement[]): EventCounters {
+  return {
+    openNeedCount: needs.filter(({ status }) => status === 'open').length,
+    unpaidEngagementCount: engagements.filter(({ status }) => status === 'accepted').length,
+    completedEngagementCount: engagements.filter(({ status }) => status === 'completed').length,
+  };
+}
+
 /** A live event's status. Closed needs and cancelled engagements do not count. */
 export function deriveEventStatus(
-  needs: Pick<Need, 'status'>[],
-  engagements: Pick<Engagement, 'status'>[],
+  event: EventCounters & Pick<Event, 'engagementIds'>,
 ): EventStatus {
-  const booked = engagements.filter(({ status }) => status !== 'cancelled');
-  if (booked.length === 0) return 'open';
-  if (booked.every(({ status }) => status === 'completed')) return 'completed';
-  const unfinished =
-    needs.some(({ status }) => status === 'open') ||
-    booked.some(({ status }) => status === 'accepted');
-  return unfinished ? 'booking' : 'confirmed';
+  const engagementCount = event.engagementIds.length;
+  if (engagementCount === 0) return 'open';
+  if (event.completedEngagementCount === engagementCount) return 'completed';
+  return event.openNeedCount > 0 || event.unpaidEngagementCount > 0 ? 'booking' : 'confirmed';
 }

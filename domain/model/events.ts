@@ -13,8 +13,16 @@ export const EVENT_STATUSES = [
 ] as const;
 export type EventStatus = (typeof EVENT_STATUSES)[number];
 
+/** The counters from which an event's status is derived without reading all its records. */
+export interface EventCounters {
+  openNeedCount: number;
+  /** Engagements whose deposit is due. */
+  unpaidEngagementCount: number;
+  completedEngagementCount: number;
+}
+
 /** `events/{id}`: read by the organizer alone. */
-export interface Event {
+export interface Event extends EventCounters {
   id: string;
   ownerId: string;
   title: string;
@@ -44,7 +52,6 @@ export interface Event {
   needIds: string[];
   /** Engagements that are not cancelled. */
   engagementIds: string[];
-  openNeedCount: number;
   interestCount: number;
   /** Its place in My Events, see `listOrderOf`. */
   listOrder: number;

@@ -9,11 +9,13 @@ export async function blockedWith(db: Database, userId: string): Promise<Set<str
   return new Set(blocks.flatMap(({ userIds }) => userIds.filter(id => id !== userId)));
 }
 
-export async function refuseIfBlocked(commit: Commit, a: string, b: string): Promise<void> {
-  const { db } = commit;
-  const blocks = await commit.getAll(
-    db.doc('blocks', blockId(a, b)),
-    db.doc('blocks', blockId(b, a)),
-  );
+/** The two documents of which either blocks the pair of users. */
+export const listBlockRefs = (db: Database, userId: string, otherId: string) => [
+  db.doc('blocks', blockId(userId, otherId)),
+  db.doc('blocks', blockId(otherId, userId)),
+];
+
+export async function refuseIfBlocked(commit: Commit, userId: string, otherId: string) {
+  const blocks = await commit.getAll(...listBlockRefs(commit.db, userId, otherId));
   if (blocks.some(Boolean)) throw new Refused('blocked');
 }

@@ -10,7 +10,7 @@ import { transact, type Commit } from '../core/commit';
 import { pagesOf } from '../core/database';
 import { fanOut } from '../core/fanOut';
 import { cancel } from '../engagements/moves';
-import { openDossier } from '../events/dossier';
+import { openDossier, openEngagement } from '../events/dossier';
 import { eraseDraft } from '../events/drafts';
 import { cancelWholeEvent } from '../events/ending';
 import type { JobHandler } from '../jobs/kinds';
@@ -55,8 +55,8 @@ async function endOpenWork(backend: Backend, { id, deleted }: User) {
   const booked = db.all('engagements').where('providerId', '==', id);
   await commitEach(backend, booked.where('status', 'in', UNDELIVERED), async (commit, booking) => {
     if (!isUndelivered(booking)) return;
-    const event = await commit.find(db.doc('events', booking.eventId));
-    cancel(await openDossier(commit, event, booking), booking, cancellationBy('provider'));
+    const { dossier, engagement } = await openEngagement(commit, booking.id);
+    cancel(dossier, engagement, cancellationBy('provider'));
   });
 
   const events = db.all('events').where('ownerId', '==', id).where('status', 'in', LIVE_STATUSES);

@@ -33,7 +33,7 @@ const hashOf = (code: string, salt: string) =>
   createHmac('sha256', salt).update(code).digest('hex');
 
 export const sendPhoneCode: Handler<'sendPhoneCode'> = {
-  async staged({ backend, user, transact }, input) {
+  async staged({ backend, user, documents, transact }, input) {
     const sms = adapterOf(backend, 'sms');
     const mobile = readMobileNumber(input.phone, user.city!.countryCode);
     if (!mobile) throw new Refused('phone_invalid', { field: 'phone' });
@@ -41,7 +41,7 @@ export const sendPhoneCode: Handler<'sendPhoneCode'> = {
     const result = { sentTo: mobile.formatInternational() };
 
     const ref = phoneCodeOf(backend.db, user.id);
-    const last = (await ref.get()).data();
+    const last = await documents.get(ref);
     if (last?.phone === phone && backend.clock() < last.sentAt + PHONE_CODE.resendAfter)
       return result;
 

@@ -7,7 +7,7 @@ import { defaultProviderSettings, type ProviderProfile } from '../../../domain/m
 import { Refused } from '../../../domain/refusals';
 import { categoriesFor, isProvider } from '../../../domain/roles';
 import type { CallerCommit, Handler } from '../core/handlers';
-import { spend } from '../core/rates';
+import { consumeRateLimit } from '../core/rates';
 import { enqueue } from '../jobs/enqueue';
 import { saveUser } from './copies';
 
@@ -53,6 +53,6 @@ async function saveService(
   if (!before)
     commit.set(db.doc('providerSettings', user.id), defaultProviderSettings(user.id, user.role));
   if (before && isEqual(matchedOn(before), matchedOn(profile))) return;
-  await spend(commit, 'serviceArea');
+  await consumeRateLimit(commit, 'serviceArea');
   enqueue(commit, 'matchProvider', { providerId: user.id });
 }

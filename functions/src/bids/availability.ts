@@ -3,7 +3,7 @@ import { PROVIDER_LIMITS } from '../../../domain/actions/bids';
 import { Refused } from '../../../domain/refusals';
 import { DAY, venueDay } from '../../../domain/time';
 import type { Handler } from '../core/handlers';
-import { spend } from '../core/rates';
+import { consumeRateLimit } from '../core/rates';
 import { enqueue } from '../jobs/enqueue';
 
 /** Resuming also brings the requests that were published during the pause and are still open. */
@@ -12,7 +12,7 @@ export const setPaused: Handler<'setPaused'> = async (commit, { paused }) => {
   if ((await commit.find(ref)).paused === paused) return;
   commit.update(ref, { paused });
   if (paused) return;
-  await spend(commit, 'serviceArea');
+  await consumeRateLimit(commit, 'serviceArea');
   enqueue(commit, 'matchProvider', { providerId: commit.user.id });
 };
 

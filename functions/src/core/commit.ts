@@ -5,9 +5,9 @@ import {
   type Query,
   type Transaction,
 } from 'firebase-admin/firestore';
-import { Refused } from '../../../domain/refusals';
 import type { Backend } from './backend';
 import type { Database } from './database';
+import { DocumentReader } from './documentReader';
 
 /** Somewhere to put new documents: a commit, or a batch of a fan-out. */
 export interface Writer {
@@ -17,35 +17,16 @@ export interface Writer {
 }
 
 /** One transaction. Writes wait until the work is done, so reads and writes can come in any order. */
-export class Commit implements Writer {
+export class Commit extends DocumentReader implements Writer {
   private readonly writes: (() => void)[] = [];
-  private readonly finishers: (() => void)[] = [];
+  private readonly finishers: (() => Promise<void>)[] = [];
 
   constructor(
     readonly db: Database,
     readonly now: number,
     private readonly transaction: Transaction,
-  ) {}
-
-  async get<Doc>(ref: DocumentReference<Doc>): Promise<Doc | undefined> {
-    return (await this.transaction.get(ref)).data();
-  }
-
-  /** Reads a document that has to exist. */
-  async find<Doc>(ref: DocumentReference<Doc>): Promise<Doc> {
-    const found = await this.get(ref);
-    if (!found) throw new Refused('not_found');
-    return found;
-  }
-
-  /** Reads several documents in one round trip. */
-  async getAll<Docs extends unknown[]>(
-    ...refs: { [Index in keyof Docs]: DocumentReference<Docs[Index]> }
   ) {
-    const snapshots = refs.length === 0 ? [] : await this.transaction.getAll(...refs);
-    return snapshots.map(snapshot => snapshot.data()) as {
-      [Index in keyof Docs]: Docs[Index] | undefined;
-    };
+    super(transaction);
   }
 
   async query<Doc>(query: Query<Doc>): Promise<Doc[]> {
@@ -69,13 +50,13 @@ export class Commit implements Writer {
     this.writes.push(() => this.transaction.delete(ref));
   }
 
-  /** Runs after the work and before the writes are sent. It may add writes. */
-  beforeSave(finish: () => void): void {
+  /** Runs after the work and before the writes are sent. It may read and add writes. */
+  beforeSave(finish: () => Promise<void>): void {
     this.finishers.push(finish);
   }
 
-  save(): void {
-    this.finishers.forEach(finish => finish());
+  async save(): Promise<void> {
+    for (const finish of this.finishers) await finish();
     this.writes.forEach(write => write());
   }
 }
@@ -88,7 +69,7 @@ export function transact<Result>(
   return db.firestore.runTransaction(async transaction => {
     const commit = new Commit(db, clock(), transaction);
     const result = await work(commit);
-    commit.save();
+    await commit.save();
     return result;
   });
 }

@@ -3,6 +3,7 @@ import type { User } from '../../../domain/model/people';
 import type { JobHandlers } from '../jobs/kinds';
 import type { Backend } from './backend';
 import type { Commit } from './commit';
+import type { DocumentReader } from './documentReader';
 
 /** What the caller's sign-in token says. */
 export interface Identity {
@@ -19,17 +20,27 @@ export type CallerCommit = Commit & { readonly user: User; readonly identity: Id
 export interface StagedCall {
   backend: Backend;
   user: User;
+  /** Reads outside any transaction. It holds the action's prefetched documents. */
+  documents: DocumentReader;
   /** A transaction that checks the caller again and counts towards the action's rate. */
   transact<Result>(work: (commit: CallerCommit) => Promise<Result>): Promise<Result>;
 }
 
 /**
  * Most handlers are one transaction, and a repeated request gets its stored result.
- * A `staged` one has to be safe to repeat by itself. `newcomer` runs before the account exists.
+ * A `staged` one has to be safe to repeat by itself. So does a `twoPhase` one: a transaction that
+ * returns the work to do once it has committed. `newcomer` runs before the account exists.
  */
 export type Handler<Name extends ActionName> =
   | ((commit: CallerCommit, input: InputOf<Name>) => Promise<ResultOf<Name>>)
   | { staged(call: StagedCall, input: InputOf<Name>): Promise<ResultOf<Name>> }
+  | {
+      twoPhase(
+        commit: CallerCommit,
+        input: InputOf<Name>,
+        backend: Backend,
+      ): Promise<() => Promise<ResultOf<Name>>>;
+    }
   | { newcomer(commit: Commit, identity: Identity, input: InputOf<Name>): Promise<ResultOf<Name>> };
 
 export type Handlers = { [Name in ActionName]: Handler<Name> };

@@ -1,6 +1,7 @@
 import { RATES, type RateName } from '../../../domain/rates';
 import { Refused } from '../../../domain/refusals';
 import { MINUTE } from '../../../domain/time';
+import type { Database } from './database';
 import type { CallerCommit } from './handlers';
 
 interface Usage {
@@ -8,9 +9,12 @@ interface Usage {
   windowEndsAt: number;
 }
 
+export const getUsageRef = (db: Database, userId: string, name: RateName) =>
+  db.at<Usage>('usage').doc(`${userId}_${name}`);
+
 /** Counts one use against the caller's rate, or refuses with the minutes left to wait. */
-export async function spend(commit: CallerCommit, name: RateName): Promise<void> {
-  const ref = commit.db.at<Usage>('usage').doc(`${commit.user.id}_${name}`);
+export async function consumeRateLimit(commit: CallerCommit, name: RateName): Promise<void> {
+  const ref = getUsageRef(commit.db, commit.user.id, name);
   const stored = await commit.get(ref);
   const usage =
     stored && commit.now < stored.windowEndsAt

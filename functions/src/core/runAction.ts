@@ -1,3 +1,4 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { ACTIONS, endpointOf, type ActionName, type InputOf } from '../../../domain/actions';
 import type { ActionRow, Endpoint } from '../../../domain/actions/define';
@@ -8,8 +9,10 @@ import { DAY } from '../../../domain/time';
 import { HANDLERS } from '../areas';
 import type { Backend } from './backend';
 import { transact, type Commit } from './commit';
+import { DocumentReader } from './documentReader';
 import type { CallerCommit, Handler, Identity, StagedCall } from './handlers';
-import { spend } from './rates';
+import { listPrefetchedRefs } from './prefetch';
+import { consumeRateLimit, getUsageRef } from './rates';
 
 const RECEIPT_LIFE = 30 * DAY;
 
@@ -37,37 +40,54 @@ export async function runAction(
   const row: ActionRow = ACTIONS[request.action];
   const input = parse(row.input, request.input) as InputOf<ActionName>;
   const handler = HANDLERS[request.action] as Handler<ActionName>;
-  const userRef = backend.db.doc('users', identity.uid);
-
-  const asCaller = async (commit: Commit, user: User): Promise<CallerCommit> => {
-    const callerCommit = Object.assign(commit, { user, identity });
-    if (row.rate) await spend(callerCommit, row.rate);
-    return callerCommit;
-  };
-
   if ('newcomer' in handler)
     return transact(backend, commit => handler.newcomer(commit, identity, input));
 
+  const { db } = backend;
+  const userRef = db.doc('users', identity.uid);
+  const usageRefs = row.rate ? [getUsageRef(db, identity.uid, row.rate)] : [];
+  const prefetchedRefs = listPrefetchedRefs(db, request.action, input, identity.uid);
+
+  /** Reads and checks the caller's account, and fetches `refs` in the same round trip. */
+  const authorizeCaller = async (documents: DocumentReader, refs: DocumentReference<unknown>[]) => {
+    documents.prefetch(...refs);
+    return admit(await documents.get(userRef), row);
+  };
+
+  const createCallerCommit = async (commit: Commit): Promise<CallerCommit> => {
+    const user = await authorizeCaller(commit, usageRefs);
+    const callerCommit = Object.assign(commit, { user, identity });
+    if (row.rate) await consumeRateLimit(callerCommit, row.rate);
+    return callerCommit;
+  };
+
   if ('staged' in handler) {
+    const documents = new DocumentReader(db.firestore);
     const call: StagedCall = {
       backend,
-      user: admit((await userRef.get()).data(), row),
-      transact: work =>
-        transact(backend, async commit =>
-          work(await asCaller(commit, admit(await commit.get(userRef), row))),
-        ),
+      user: await authorizeCaller(documents, prefetchedRefs),
+      documents,
+      transact: work => transact(backend, async commit => work(await createCallerCommit(commit))),
     };
     return handler.staged(call, input);
   }
 
-  const receiptRef = backend.db
+  if ('twoPhase' in handler) {
+    const runSecondPhase = await transact(backend, async commit => {
+      commit.prefetch(...prefetchedRefs);
+      return handler.twoPhase(await createCallerCommit(commit), input, backend);
+    });
+    return runSecondPhase();
+  }
+
+  const receiptRef = db
     .at<Receipt>('receipts')
     .doc(`${identity.uid}_${request.action}_${request.requestId}`);
   return transact(backend, async commit => {
-    const [stored, receipt] = await commit.getAll(userRef, receiptRef);
-    const user = admit(stored, row);
+    await authorizeCaller(commit, [receiptRef, ...usageRefs, ...prefetchedRefs]);
+    const receipt = await commit.get(receiptRef);
     if (receipt) return receipt.result;
-    const result = (await handler(await asCaller(commit, user), input)) ?? null;
+    const result = (await handler(await createCallerCommit(commit), input)) ?? null;
     commit.set(receiptRef, { result, expiresAt: new Date(commit.now + RECEIPT_LIFE) });
     return result;
   });

@@ -1,14 +1,14 @@
 import type { Engagement } from '../../../domain/model/engagements';
 import type { Backend } from '../core/backend';
 import { transact } from '../core/commit';
-import { openDossier, type Dossier } from '../events/dossier';
+import { openEngagement, type Dossier } from '../events/dossier';
 
 /** Makes a job that works on one engagement in one commit, and does nothing if it is gone. */
 export const engagementJob =
   (work: (dossier: Dossier, engagement: Engagement) => unknown) =>
   (backend: Backend, { engagementId }: { engagementId: string }) =>
     transact(backend, async commit => {
-      const engagement = await commit.get(commit.db.doc('engagements', engagementId));
-      const event = engagement && (await commit.get(commit.db.doc('events', engagement.eventId)));
-      if (event) await work(await openDossier(commit, event, engagement), engagement);
+      if (!(await commit.get(commit.db.doc('engagements', engagementId)))) return;
+      const { dossier, engagement } = await openEngagement(commit, engagementId);
+      await work(dossier, engagement);
     });

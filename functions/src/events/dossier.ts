@@ -1,14 +1,18 @@
-import { cloneDeep } from 'es-toolkit';
+import { cloneDeep, compact, difference, uniq } from 'es-toolkit';
 import { sideOf, type Actor, type Engagement } from '../../../domain/model/engagements';
 import type { Event, EventRecords, Need, TimelineEntry } from '../../../domain/model/events';
 import { Refused } from '../../../domain/refusals';
 import type { Commit } from '../core/commit';
 import type { CallerCommit } from '../core/handlers';
-import { settle } from './settle';
+import { settleDossier } from './settle';
+
+/** The records of an event that a commit loads. */
+type Scope = Partial<Pick<Event, 'needIds' | 'engagementIds'>>;
 
 /**
- * An event with its needs and live engagements, open in one commit. Change the records in place:
- * when the commit saves, `settle` works out what follows and writes what differs.
+ * An event with some or all of its needs and engagements, open in one commit. Change the records in
+ * place: when the commit saves, `settleDossier` works out what follows and writes what differs. Every
+ * record copies the event's plan, so a change to the plan requires all of them to be loaded.
  */
 export class Dossier implements EventRecords {
   event: Event;
@@ -25,13 +29,38 @@ export class Dossier implements EventRecords {
     this.event = records.event;
     this.needs = records.needs;
     this.engagements = records.engagements;
-    commit.beforeSave(() => settle(this));
+    commit.beforeSave(() => settleDossier(this));
+  }
+
+  /** Adds the records in `scope` that are not loaded yet. */
+  async loadRecords({ needIds = [], engagementIds = [] }: Scope): Promise<void> {
+    const { commit, stored } = this;
+    if (!stored) return;
+    const omitLoaded = (ids: string[], loaded: { id: string }[]) =>
+      difference(
+        uniq(ids),
+        loaded.map(({ id }) => id),
+      );
+    const [needs, engagements] = await readRecords(commit, {
+      needIds: omitLoaded(needIds, stored.needs),
+      engagementIds: omitLoaded(engagementIds, stored.engagements),
+    });
+    this.needs.push(...needs);
+    this.engagements.push(...engagements);
+    stored.needs.push(...cloneDeep(needs));
+    stored.engagements.push(...cloneDeep(engagements));
   }
 
   need(needId: string): Need {
     const need = this.needs.find(({ id }) => id === needId);
     if (!need) throw new Refused('not_found');
     return need;
+  }
+
+  getEngagement(engagementId: string): Engagement {
+    const engagement = this.engagements.find(({ id }) => id === engagementId);
+    if (!engagement) throw new Refused('not_found');
+    return engagement;
   }
 
   /** Adds a step to the event's timeline. */
@@ -55,48 +84,48 @@ export class Dossier implements EventRecords {
   }
 }
 
-/** Opens an event that has been read in this commit. Open each event only once in a commit. */
-export async function openDossier(
-  commit: Commit,
-  event: Event,
-  known?: Engagement,
-): Promise<Dossier> {
+async function readRecords(commit: Commit, { needIds = [], engagementIds = [] }: Scope) {
   const { db } = commit;
-  const otherIds = event.engagementIds.filter(id => id !== known?.id);
-  const [needs, others] = await Promise.all([
-    commit.getAll(...event.needIds.map(id => db.need(id))),
-    commit.getAll(...otherIds.map(id => db.doc('engagements', id))),
+  const [needs, engagements] = await Promise.all([
+    commit.getAll(...needIds.map(id => db.need(id))),
+    commit.getAll(...engagementIds.map(id => db.doc('engagements', id))),
   ]);
-  const present = <Doc>(docs: (Doc | undefined)[]) => docs.filter(doc => doc !== undefined);
-  return new Dossier(commit, {
-    event,
-    needs: present(needs),
-    engagements: present([...others, known]),
-  });
+  return [compact(needs), compact(engagements)] as const;
 }
 
-export async function openEvent(commit: Commit, eventId: string): Promise<Dossier> {
-  return openDossier(commit, await commit.find(commit.db.doc('events', eventId)));
-}
-
-/** Someone else's event is reported as missing, so that its id reveals nothing. */
-export async function openOwnEvent(commit: CallerCommit, eventId: string): Promise<Dossier> {
-  const event = await commit.find(commit.db.doc('events', eventId));
-  if (event.ownerId !== commit.user.id) throw new Refused('not_found');
-  return openDossier(commit, event);
-}
-
-export async function openPublishedEvent(commit: CallerCommit, eventId: string): Promise<Dossier> {
-  const dossier = await openOwnEvent(commit, eventId);
-  if (dossier.event.status === 'draft') throw new Refused('not_published');
+/**
+ * Opens an event that has been read in this commit, with the records in `scope`: by default its
+ * needs and live engagements. Open each event only once in a commit.
+ */
+export async function openDossier(commit: Commit, event: Event, scope: Scope = event) {
+  const dossier = new Dossier(commit, { event, needs: [], engagements: [] });
+  await dossier.loadRecords(scope);
   return dossier;
 }
 
-/** Opens an engagement, cancelled or not, within its event. */
+export async function openEvent(commit: Commit, eventId: string, scope?: Scope): Promise<Dossier> {
+  // The records of a known scope are fetched in the same round trip as the event.
+  const [event] = await Promise.all([
+    commit.find(commit.db.doc('events', eventId)),
+    scope && readRecords(commit, scope),
+  ]);
+  return openDossier(commit, event, scope);
+}
+
+/** Someone else's event is reported as missing, so that its id reveals nothing. */
+export async function openPublishedEvent(commit: CallerCommit, eventId: string, scope?: Scope) {
+  const event = await commit.find(commit.db.doc('events', eventId));
+  if (event.ownerId !== commit.user.id) throw new Refused('not_found');
+  if (event.status === 'draft') throw new Refused('not_published');
+  return openDossier(commit, event, scope);
+}
+
+/** Opens an engagement, cancelled or not, with its event and its need. */
 export async function openEngagement(commit: Commit, engagementId: string) {
-  const engagement = await commit.find(commit.db.doc('engagements', engagementId));
-  const event = await commit.find(commit.db.doc('events', engagement.eventId));
-  return { engagement, dossier: await openDossier(commit, event, engagement) };
+  const { eventId, needId } = await commit.find(commit.db.doc('engagements', engagementId));
+  const scope = { needIds: [needId], engagementIds: [engagementId] };
+  const dossier = await openEvent(commit, eventId, scope);
+  return { dossier, engagement: dossier.getEngagement(engagementId) };
 }
 
 export async function openOwnEngagement(commit: CallerCommit, engagementId: string) {

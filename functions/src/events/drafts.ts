@@ -50,6 +50,7 @@ async function writePlan(
 
   Object.assign(event, factsOf(plan));
   dossier.needs = plan.needs.map(need => newNeed(event, need));
+  event.needIds = dossier.needs.map(({ id }) => id);
   if (purpose === 'draft') return;
   event.status = 'open';
   dossier.log('published', 'organizer');

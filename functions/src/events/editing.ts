@@ -35,7 +35,7 @@ export const editEvent: Handler<'editEvent'> = async (commit, { eventId, plan, r
 };
 
 export const closeNeed: Handler<'closeNeed'> = async (commit, { needId }) => {
-  const dossier = await openPublishedEvent(commit, eventIdOf(needId));
+  const dossier = await openPublishedEvent(commit, eventIdOf(needId), { needIds: [needId] });
   close(dossier, dossier.need(needId));
 };
 

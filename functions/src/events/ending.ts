@@ -27,12 +27,17 @@ export function cancelWholeEvent(dossier: Dossier, cancellation: Cancellation): 
 }
 
 export const completeEvent: Handler<'completeEvent'> = async (commit, { eventId }) => {
-  const dossier = await openPublishedEvent(commit, eventId);
-  const { event, engagements } = dossier;
+  const dossier = await openPublishedEvent(commit, eventId, {});
+  const { event } = dossier;
   if (event.status === 'completed') return;
+  await dossier.loadRecords({ engagementIds: event.engagementIds });
+  const { engagements } = dossier;
   const refusal = refusalOfCompletion(event, engagements, commit.now);
   if (refusal) throw new Refused(refusal);
 
+  await dossier.loadRecords({
+    needIds: engagements.filter(lapsesAtEnd).map(({ needId }) => needId),
+  });
   end(dossier, 'organizer');
   for (const engagement of engagements) {
     if (engagement.status === 'confirmed') {

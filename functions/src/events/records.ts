@@ -21,6 +21,8 @@ export function newEvent({ user, now }: CallerCommit, id: string, plan: EventPla
     needIds: [],
     engagementIds: [],
     openNeedCount: 0,
+    unpaidEngagementCount: 0,
+    completedEngagementCount: 0,
     interestCount: 0,
     listOrder: 0,
     createdAt: now,

@@ -1,11 +1,11 @@
-import { isEqual } from 'es-toolkit';
+import { difference, isEqual, union } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { getHeldSlot } from '../../../domain/capacity';
 import { clientKeyOf, listOrderOf } from '../../../domain/eventGroups';
-import { deriveEventStatus, isLive } from '../../../domain/eventStatus';
+import { countRecords, deriveEventStatus, isLive } from '../../../domain/eventStatus';
 import { briefOf, listingOf } from '../../../domain/eventViews';
 import { linkTo } from '../../../domain/links';
-import type { Event, Need } from '../../../domain/model/events';
+import type { Event, EventCounters, Need } from '../../../domain/model/events';
 import { MAX_AMOUNT } from '../../../domain/money';
 import { waitingOn } from '../../../domain/workflow';
 import { enqueue } from '../jobs/enqueue';
@@ -13,8 +13,13 @@ import { notify } from '../notifications/notify';
 import type { Dossier } from './dossier';
 
 /** Derives all that follows from an event's records, and writes what differs from the stored ones. */
-export function settle(dossier: Dossier): void {
+export async function settleDossier(dossier: Dossier): Promise<void> {
+  settleRecordIds(dossier);
+  settleCounters(dossier);
+  await closeRemainingNeeds(dossier);
   settleStatus(dossier);
+  // The new status may be `completed`, which closes the open needs too.
+  await closeRemainingNeeds(dossier);
   settleNeeds(dossier);
   settleEngagements(dossier);
   settleHeldSlots(dossier);
@@ -22,9 +27,29 @@ export function settle(dossier: Dossier): void {
   settleEvent(dossier);
 }
 
+const listIds = (records: { id: string }[] = []) => records.map(({ id }) => id);
+
+function settleRecordIds({ event, needs, engagements, stored }: Dossier) {
+  const removedNeedIds = difference(listIds(stored?.needs), listIds(needs));
+  event.needIds = difference(union(event.needIds, listIds(needs)), removedNeedIds);
+  const cancelledIds = listIds(engagements.filter(({ status }) => status === 'cancelled'));
+  event.engagementIds = difference(
+    union(event.engagementIds, listIds(engagements)),
+    cancelledIds,
+  ).sort();
+}
+
+/** Adds the change in the loaded records to the event's counters. The other records are unchanged. */
+function settleCounters({ event, needs, engagements, stored }: Dossier) {
+  const before = countRecords(stored?.needs ?? [], stored?.engagements ?? []);
+  const after = countRecords(needs, engagements);
+  for (const counter of Object.keys(after) as (keyof EventCounters)[])
+    event[counter] += after[counter] - before[counter];
+}
+
 function settleStatus(dossier: Dossier) {
-  const { commit, event, needs, engagements } = dossier;
-  const status = isLive(event) ? deriveEventStatus(needs, engagements) : event.status;
+  const { commit, event } = dossier;
+  const status = isLive(event) ? deriveEventStatus(event) : event.status;
   if (status === event.status) return;
   event.status = status;
   if (status === 'confirmed' && !event.ended) {
@@ -45,6 +70,16 @@ function settleStatus(dossier: Dossier) {
   }
 }
 
+/** Closes the open needs of an event that has ended, completed or been cancelled. */
+async function closeRemainingNeeds(dossier: Dossier) {
+  const { event } = dossier;
+  const isOver = event.status !== 'draft' && (event.ended || !isLive(event));
+  if (!isOver || event.openNeedCount === 0) return;
+  await dossier.loadRecords({ needIds: event.needIds });
+  for (const need of dossier.needs) if (need.status === 'open') need.status = 'closed';
+  event.openNeedCount = 0;
+}
+
 function searchOf(need: Need, { place, currency }: Event): Need['search'] {
   if (need.status !== 'open' || !place) return null;
   return { lat: place.lat, lng: place.lng, currency, ceiling: need.budgetCap ?? MAX_AMOUNT };
@@ -56,7 +91,6 @@ function settleNeeds({ commit, event, needs, stored }: Dossier) {
 
   for (const need of needs) {
     if (published) {
-      if (need.status === 'open' && (event.ended || !isLive(event))) need.status = 'closed';
       need.event = briefOf(event, 'matched');
       need.search = searchOf(need, event);
     }
@@ -101,13 +135,7 @@ function settleListing({ commit, event, stored }: Dossier) {
   if (event.interestCount > 0) enqueue(commit, 'syncInterests', { eventId: event.id });
 }
 
-function settleEvent({ commit, event, needs, engagements, stored }: Dossier) {
-  event.needIds = needs.map(({ id }) => id);
-  event.openNeedCount = needs.filter(({ status }) => status === 'open').length;
-  event.engagementIds = engagements
-    .filter(({ status }) => status !== 'cancelled')
-    .map(({ id }) => id)
-    .sort();
+function settleEvent({ commit, event, stored }: Dossier) {
   event.clientKey = clientKeyOf(event.client);
   event.listOrder = listOrderOf(event);
   if (isEqual(event, stored?.event)) return;

@@ -11,7 +11,7 @@ import { endBid } from '../bids/status';
 import type { CallerCommit, Handler } from '../core/handlers';
 import { enterStatus, recordStep } from '../engagements/moves';
 import { openDossier, type Dossier } from '../events/dossier';
-import { claimSlot } from './capacity';
+import { claimSlot, listCapacityRefs } from './capacity';
 import { reachableProvider, refuseIfClosed } from './checks';
 
 /** Filling a need queues `syncNeed`, which declines its other bids however many there are. */
@@ -24,8 +24,8 @@ export const acceptBids: Handler<'acceptBids'> = async (commit, { eventId, bids:
   if (!bids.every((bid): bid is Bid => bid?.eventId === eventId)) throw new Refused('not_found');
 
   const [dossier, providers] = await Promise.all([
-    openDossier(commit, event),
-    Promise.allSettled(bids.map(bid => bookableProvider(commit, bid, event))),
+    openDossier(commit, event, { needIds: bids.map(({ needId }) => needId) }),
+    Promise.allSettled(bids.map(bid => findBookableProvider(commit, bid, event))),
   ]);
   bids.forEach((bid, index) => {
     const need = dossier.need(bid.needId) as PublishedNeed;
@@ -45,7 +45,8 @@ export const acceptBids: Handler<'acceptBids'> = async (commit, { eventId, bids:
   });
 };
 
-async function bookableProvider(commit: CallerCommit, bid: Bid, event: Event): Promise<User> {
+async function findBookableProvider(commit: CallerCommit, bid: Bid, event: Event): Promise<User> {
+  commit.prefetch(...listCapacityRefs(commit.db, bid.providerId));
   const provider = await reachableProvider(commit, bid);
   await claimSlot(commit, provider.id, event);
   return provider;

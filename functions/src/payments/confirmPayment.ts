@@ -9,8 +9,8 @@ import { recordOutcome } from './recordOutcome';
 const standingOf = (payment: Payment) => pick(payment, ['id', 'status', 'inFlight', 'failure']);
 
 export const confirmPayment: Handler<'confirmPayment'> = {
-  async staged({ backend, user }, { paymentId }) {
-    const payment = (await backend.db.doc('payments', paymentId).get()).data();
+  async staged({ backend, user, documents }, { paymentId }) {
+    const payment = await documents.get(backend.db.doc('payments', paymentId));
     if (payment?.ownerId !== user.id) throw new Refused('not_found');
     if (isCharge(payment) || !payment.providerRef) return standingOf(payment);
     const outcome = await askGateway(adapterOf(backend, 'payments').confirm(payment.providerRef));

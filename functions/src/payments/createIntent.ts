@@ -3,26 +3,30 @@ import { dueOn, type Due } from '../../../domain/ledger';
 import type { Engagement } from '../../../domain/model/engagements';
 import { isCharge, type Payment } from '../../../domain/model/payments';
 import { Refused } from '../../../domain/refusals';
-import { adapterOf } from '../core/backend';
+import { adapterOf, type Backend } from '../core/backend';
 import { transact, type Commit } from '../core/commit';
 import type { CallerCommit, Handler } from '../core/handlers';
+import type { PaymentGateway } from '../services/PaymentGateway';
 import { askGateway } from './askGateway';
 import { reconcileLater } from './reconcilePayment';
 
 /** The payment is stored before the gateway hears of it, so no charge can exist without a record. */
 export const createIntent: Handler<'createIntent'> = {
-  async staged(call, { engagementId }) {
-    const gateway = adapterOf(call.backend, 'payments');
-    const payment = await call.transact(commit => openPayment(commit, engagementId));
-    const { id, amount, currency, providerId: payeeId } = payment;
-    const { providerRef, clientSecret } = await askGateway(
-      gateway.createIntent({ engagementId, amount, currency, payeeId, idempotencyKey: id }),
-    );
-    if (!payment.inFlight)
-      await transact(call.backend, commit => handOver(commit, id, providerRef));
-    return { paymentId: id, clientSecret, amount, currency };
+  async twoPhase(commit, { engagementId }, backend) {
+    const gateway = adapterOf(backend, 'payments');
+    const payment = await openPayment(commit, engagementId);
+    return () => requestIntent(backend, gateway, payment);
   },
 };
+
+async function requestIntent(backend: Backend, gateway: PaymentGateway, payment: Payment) {
+  const { id, engagementId, amount, currency, providerId: payeeId } = payment;
+  const { providerRef, clientSecret } = await askGateway(
+    gateway.createIntent({ engagementId, amount, currency, payeeId, idempotencyKey: id }),
+  );
+  if (!payment.inFlight) await transact(backend, commit => handOver(commit, id, providerRef));
+  return { paymentId: id, clientSecret, amount, currency };
+}
 
 /** The pending payment is used again, so every tap on Pay leads to the same charge. */
 async function openPayment(commit: CallerCommit, engagementId: string): Promise<Payment> {

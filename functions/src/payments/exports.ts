@@ -11,8 +11,8 @@ import { readerOf } from '../mail/reader';
 // Each format's library loads on first use, so that other calls start without it.
 
 export const exportCalendar: Handler<'exportCalendar'> = {
-  async staged({ backend, user }, { engagementId }) {
-    const engagement = (await backend.db.doc('engagements', engagementId).get()).data();
+  async staged({ backend, user, documents }, { engagementId }) {
+    const engagement = await documents.get(backend.db.doc('engagements', engagementId));
     if (!engagement || !sideOf(engagement, user.id)) throw new Refused('not_found');
     const { bookingCalendar } = await import('./bookingCalendar');
     const reader = readerOf(user);
@@ -24,7 +24,7 @@ export const exportCalendar: Handler<'exportCalendar'> = {
 export const exportEventPayments: Handler<'exportEventPayments'> = {
   async staged(call, { eventId }) {
     const { db } = call.backend;
-    const event = (await db.doc('events', eventId).get()).data();
+    const event = await call.documents.get(db.doc('events', eventId));
     if (event?.ownerId !== call.user.id) throw new Refused('not_found');
     return exportCharges(call, db.all('payments').where('eventId', '==', eventId));
   },

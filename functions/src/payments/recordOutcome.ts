@@ -4,7 +4,7 @@ import { isCharge, type Payment } from '../../../domain/model/payments';
 import type { Backend } from '../core/backend';
 import { transact, type Commit } from '../core/commit';
 import { applyMove } from '../engagements/moves';
-import { openEngagement } from '../events/dossier';
+import { openEvent } from '../events/dossier';
 import { enqueue } from '../jobs/enqueue';
 import type { ChargeOutcome } from '../services/PaymentGateway';
 import { addToEarnings } from './earnings';
@@ -18,6 +18,7 @@ export async function recordOutcome(
   if (isEqual(withOutcome(asRead, outcome), asRead)) return asRead;
 
   return transact(backend, async commit => {
+    if (outcome.status === 'succeeded') prefetchChargeRecords(commit, asRead);
     const ref = commit.db.doc('payments', asRead.id);
     const stored = await commit.find(ref);
     if (isCharge(stored)) return stored;
@@ -38,8 +39,19 @@ function withOutcome(payment: Payment, outcome: ChargeOutcome): Payment {
   return { ...payment, inFlight: outcome.status === 'pending' };
 }
 
+function prefetchChargeRecords(commit: Commit, { eventId, engagementId, providerId }: Payment) {
+  const { db } = commit;
+  commit.prefetch(
+    db.doc('events', eventId),
+    db.doc('engagements', engagementId),
+    db.doc('earnings', providerId),
+  );
+}
+
 async function takeCharge(commit: Commit, payment: Payment): Promise<void> {
-  const { dossier, engagement } = await openEngagement(commit, payment.engagementId);
+  const { eventId, engagementId } = payment;
+  const dossier = await openEvent(commit, eventId, { engagementIds: [engagementId] });
+  const engagement = dossier.getEngagement(engagementId);
   // The money has moved, so a hold that began meanwhile, such as a reconfirmation, does not undo it.
   payment.surplus = dueOn(engagement, commit.now)?.kind !== payment.kind;
   payment.chargedAt = commit.now;

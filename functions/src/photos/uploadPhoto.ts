@@ -12,8 +12,8 @@ import { pictureAt, pictureUrl } from './pictures';
 export const uploadPhoto: Handler<'uploadPhoto'> = {
   async staged(call, { photoId, albumId, base64 }) {
     const ref = call.backend.db.doc('photos', photoId);
-    const [earlier, original] = await Promise.all([ref.get(), openPicture(base64)]);
-    if (ownOrMissing(earlier.data(), call.user)) return;
+    const [earlier, original] = await Promise.all([call.documents.get(ref), openPicture(base64)]);
+    if (ownOrMissing(earlier, call.user)) return;
     await call.transact(commit => requireRoom(commit, commit.user, albumId));
 
     const [full, thumbnail] = await Promise.all([
