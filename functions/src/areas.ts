@@ -15,7 +15,7 @@ import { places } from './places';
 import type { Handlers } from './core/handlers';
 import type { JobHandlers } from './jobs/kinds';
 
-export const HANDLERS: Partial<Handlers> = {
+export const HANDLERS: Handlers = {
   ...accounts.actions,
   ...assistant.actions,
   ...bids.actions,
@@ -32,7 +32,7 @@ export const HANDLERS: Partial<Handlers> = {
   ...places.actions,
 };
 
-export const JOBS: Partial<JobHandlers> = {
+export const JOBS: JobHandlers = {
   ...accounts.jobs,
   ...assistant.jobs,
   ...bids.jobs,

@@ -13,7 +13,7 @@ import { profilesRoutes } from '../screens/profiles/routes';
 import { requestsRoutes } from '../screens/requests/routes';
 import type { RouteTable } from './params';
 
-export const ROUTES = {
+export const ROUTES: RouteTable = {
   ...accountRoutes,
   ...assistantRoutes,
   ...authRoutes,
@@ -27,4 +27,4 @@ export const ROUTES = {
   ...placesRoutes,
   ...profilesRoutes,
   ...requestsRoutes,
-} as unknown as RouteTable;
+};

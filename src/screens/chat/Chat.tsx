@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MESSAGE_MAX } from '../../../domain/actions/chat';
 import type { Person } from '../../../domain/model/people';
 import { Notice } from '../../components/Notice';
+import { SafetyButton } from '../../components/safety/SafetyButton';
 import { Loaded, Screen } from '../../components/Screen';
 import { useFormat } from '../../hooks/useFormat';
 import { useLive } from '../../hooks/useLive';
@@ -11,7 +12,7 @@ import type { ScreenProps } from '../../navigation/params';
 import { bidById } from '../../services/api/bids';
 import { newId } from '../../services/api/call';
 import { post } from '../../store/outbox';
-import { ChatButtons } from './ChatButtons';
+import { ChatTitle } from './ChatTitle';
 import { Composer } from './Composer';
 import { Subject } from './Subject';
 import { Transcript } from './Transcript';
@@ -29,7 +30,8 @@ export function Chat({ navigation, route }: ScreenProps<'Chat'>) {
     if (!other) return;
     navigation.setOptions({
       title: format.name(other),
-      headerRight: () => <ChatButtons person={other} />,
+      headerTitle: () => <ChatTitle person={other} />,
+      headerRight: () => <SafetyButton person={other} />,
     });
   }, [navigation, format, other]);
 

@@ -30,7 +30,11 @@ export function NeedHeading({ need }: { need: PublishedNeed }) {
         </Column>
         {need.status !== 'open' && <StatusPill status={need.status} />}
       </Row>
-      {note ? <Text size="small">{note}</Text> : null}
+      {note ? (
+        <Text size="small" numberOfLines={3}>
+          {note}
+        </Text>
+      ) : null}
     </Column>
   );
 }
