@@ -41,9 +41,10 @@ export default defineConfig(
   },
   layer(['domain/**/*.ts'], app, server, firebase, react),
   layer(
-    ['functions/**/*.ts'],
+    ['functions/src/**/*.ts'],
     ban('^(\\.\\./){2,}src/(?!i18n/locales/)', 'Of the app, the server shares only its words.'),
   ),
+  layer(['functions/scripts/**/*.ts']),
   layer(['index.js', 'src/**/*.{ts,tsx}'], server, firebase, wholeKit),
   layer(['src/{components,hooks,store}/**/*.{ts,tsx}'], server, firebase, wholeKit, screens),
   layer(['src/services/api/**/*.ts'], server, screens, hooks),

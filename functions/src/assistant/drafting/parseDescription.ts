@@ -2,7 +2,8 @@ import { maxBy, uniqBy } from 'es-toolkit';
 import { matchAny, normalizeText } from '../text';
 import { findAmounts, type Amount } from './amounts';
 import { EVENT_KINDS, type EventKind } from './eventKinds';
-import { findExcludedMentions, hasOwnVenue } from './exclusions';
+import { OWN_VENUE } from './exclusionCues';
+import { findExcludedValues } from './exclusions';
 import { findGuestCount } from './guestCount';
 import { findNumbers, normalizeNumbers } from './numbers';
 import type { ServiceId } from './services';
@@ -99,8 +100,8 @@ export function parseDescription(description: string, defaultCurrency: string): 
   const mentions = matchServices(text).flatMap(({ value, ...range }) =>
     value ? [{ value, ...range }] : [],
   );
-  const excludedIds = findExcludedMentions(text, mentions).map(({ value }) => value.serviceId);
-  if (hasOwnVenue(text) || NAMED_VENUE.test(description)) excludedIds.push('venue');
+  const excludedIds = findExcludedValues(text, mentions).map(({ serviceId }) => serviceId);
+  if (OWN_VENUE.test(text) || NAMED_VENUE.test(description)) excludedIds.push('venue');
   if (/\bpot ?luck\b/.test(text)) excludedIds.push('food');
   if (/\b(?:byob|alcohol free|dry wedding)\b/.test(text)) excludedIds.push('bar');
 
