@@ -1,3 +1,5 @@
+const { createPhoneProject } = require('./test/phone/jestProject');
+
 const onNode = {
   testEnvironment: 'node',
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
@@ -6,30 +8,6 @@ const onNode = {
   ],
   modulePathIgnorePatterns: ['<rootDir>/.dev', '<rootDir>/.cache', '<rootDir>/build'],
 };
-
-const SHIPPED_UNCOMPILED = [
-  '@?react-native',
-  '@react-navigation',
-  '@gluestack-',
-  '@legendapp',
-  '@expo/html-elements',
-  '@rnmapbox',
-  'standard-navigation',
-  '@?firebase',
-];
-
-const onPhone = platform => ({
-  displayName: platform,
-  preset: '@react-native/jest-preset',
-  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
-  testMatch: ['<rootDir>/test/phone/*.test.tsx'],
-  setupFiles: ['<rootDir>/test/phone/hermes.js', '<rootDir>/test/phone/nativeModules.js'],
-  transform: { '\\.(jsx|mjs)$': 'babel-jest' },
-  transformIgnorePatterns: [`node_modules/(?!${SHIPPED_UNCOMPILED.join('|')})(?!.*\\.mjs$)`],
-  // Firestore's React Native build talks through XMLHttpRequest, which Node lacks.
-  moduleNameMapper: { '^firebase/firestore$': require.resolve('@firebase/firestore') },
-  modulePathIgnorePatterns: onNode.modulePathIgnorePatterns,
-});
 
 module.exports = {
   testTimeout: 60_000,
@@ -44,7 +22,9 @@ module.exports = {
       displayName: 'server',
       testMatch: ['<rootDir>/test/{server,model,rules,indexes,contracts}/**/*.test.ts'],
     },
-    onPhone('android'),
-    onPhone('ios'),
+    ...['android', 'ios'].map(platform => ({
+      ...createPhoneProject(platform),
+      modulePathIgnorePatterns: onNode.modulePathIgnorePatterns,
+    })),
   ],
 };

@@ -4,6 +4,7 @@ import { ToastHost } from './components/ToastHost';
 import { ServicesContext } from './hooks/useServices';
 import { RootStack } from './navigation/RootStack';
 import type { Services } from './services/Services';
+import { usePreferences } from './store/preferences';
 import { startApp } from './store/startApp';
 import { Themed } from './theme/Themed';
 
@@ -14,6 +15,9 @@ export function App({ services }: { services: Services }) {
     void starting.then(() => setStarted(true));
     return () => void starting.then(stop => stop());
   }, [services]);
+
+  const appearance = usePreferences(state => state.appearance);
+  useEffect(() => services.device.setAppearance(appearance), [services, appearance]);
 
   if (!started) return null;
   return (

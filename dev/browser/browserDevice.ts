@@ -67,4 +67,9 @@ export const browserDevice: Device = {
   async openSystemSettings() {
     showToast('In the browser, permissions are in the dev panel.', { kind: 'news' });
   },
+
+  setAppearance(appearance) {
+    document.documentElement.style.colorScheme =
+      appearance === 'system' ? 'light dark' : appearance;
+  },
 };

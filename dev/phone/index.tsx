@@ -2,11 +2,13 @@ import { BUNTING_PORT } from '@env';
 import { AppRegistry, NativeModules } from 'react-native';
 import { name } from '../../app.json';
 import { App } from '../../src/App';
+import { SETTINGS } from '../../src/config/settings';
 import { phonePersistence } from '../../src/services/api/phonePersistence';
 import { phoneDevice } from '../../src/services/phone/phoneDevice';
 import { emulatorConnection } from '../app/emulatorConnection';
 import { localServices } from '../app/localServices';
 import { DEV_PORT, portsFrom } from '../stack/ports';
+import { MissingTokenNotice } from './MissingTokenNotice';
 
 // The emulators run on the machine that served this bundle.
 const { hostname } = new URL(NativeModules.SourceCode.getConstants().scriptURL);
@@ -15,7 +17,8 @@ const connection = emulatorConnection(
   portsFrom(Number(BUNTING_PORT || DEV_PORT)),
   phonePersistence(),
 );
-const services = localServices(connection, phoneDevice);
+const PinMap = SETTINGS.MAPBOX_ACCESS_TOKEN ? phoneDevice.PinMap : MissingTokenNotice;
+const services = localServices(connection, { ...phoneDevice, PinMap });
 
 export const DebugApp = () => <App services={services} />;
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { useAction } from '../hooks/useAction';
 import { themedStyles } from '../theme/scheme';
 import type { IconName } from '../theme/symbols';
 import { RADIUS, SPACE } from '../theme/tokens';
 import { Button } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { IconDisc } from './Icon';
 import { Column } from './Layout';
 import { RefusalNotice } from './Notice';
@@ -46,8 +46,8 @@ export function Dialog({
   const dismiss = () => confirm.busy || onClose();
   return (
     <Overlay label={title} position="center" onClose={dismiss}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
+        alwaysBounceVertical={false}
         style={styles.dialog}
         contentContainerStyle={styles.content}
       >
@@ -76,7 +76,7 @@ export function Dialog({
             onPress={dismiss}
           />
         </Column>
-      </ScrollView>
+      </FormScrollView>
     </Overlay>
   );
 }

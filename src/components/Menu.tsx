@@ -97,7 +97,8 @@ export function SwitchRow({
         <RowContent {...row} />
       </Pressable>
       <Switch
-        aria-label={row.title}
+        // The native Switch ignores `aria-label`.
+        accessibilityLabel={row.title}
         value={value}
         onToggle={onChange}
         trackColor={{ true: palette.primary, false: palette.quiet }}

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { Refusal } from '../../domain/refusals';
 import { useFormat } from '../hooks/useFormat';
 import { useServices } from '../hooks/useServices';
@@ -30,6 +30,10 @@ interface Props {
 /** A tinted message within a page or a card. */
 export function Notice({ text, title, tone = 'primary', icon = ICONS[tone], children }: Props) {
   const backgroundColor = tintOf(usePalette()[tone]);
+  // VoiceOver and TalkBack do not read an element aloud because of its alert role.
+  useEffect(() => {
+    if (tone === 'error') AccessibilityInfo.announceForAccessibility(text);
+  }, [tone, text]);
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}

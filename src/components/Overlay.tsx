@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../theme/scheme';
 import { SPACE } from '../theme/tokens';
+import { ScreenModal } from './ScreenModal';
 
 interface Props {
   label: string;
@@ -13,23 +14,18 @@ interface Props {
 
 /** Dims the screen while it is mounted. A tap outside or Android's back closes it and nothing else. */
 export function Overlay({ label, position, onClose, children }: Props) {
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const frame = {
     flex: 1,
     justifyContent: position,
     paddingTop: top + SPACE.l,
+    paddingLeft: left,
+    paddingRight: right,
     backgroundColor: usePalette().scrim,
   };
   return (
-    <Modal
-      aria-label={label}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={frame}>
+    <ScreenModal aria-label={label} transparent onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={frame} onAccessibilityEscape={onClose}>
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -38,6 +34,6 @@ export function Overlay({ label, position, onClose, children }: Props) {
         />
         {children}
       </KeyboardAvoidingView>
-    </Modal>
+    </ScreenModal>
   );
 }

@@ -2,13 +2,14 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Live } from '../hooks/useLive';
 import { useOnline } from '../store/network';
 import { themedStyles } from '../theme/scheme';
 import { SPACE } from '../theme/tokens';
 import { Blank } from './Blank';
+import { FormScrollView } from './FormScrollView';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { StaleNotice, Waiting } from './Waiting';
@@ -30,6 +31,8 @@ export function Screen({ children, footer, fixed }: Props) {
   const live = useContext(LoadedFrom);
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
   const bottom = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  // The keyboard covers the bottom inset, so that padding may slide under it.
+  const keyboardOverlap = Math.max(bottom - SPACE.m, 0);
   const safeArea = {
     paddingTop: headerHeight ? 0 : insets.top,
     paddingLeft: insets.left,
@@ -39,21 +42,17 @@ export function Screen({ children, footer, fixed }: Props) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={headerHeight}
+      keyboardVerticalOffset={headerHeight - keyboardOverlap}
       style={[styles.page, safeArea]}
     >
       <OfflineBanner />
       {fixed ? (
         <View style={styles.page}>{children}</View>
       ) : (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <FormScrollView tabIndex={0} contentContainerStyle={styles.content}>
           {live && <StaleNotice live={live} />}
           {children}
-        </ScrollView>
+        </FormScrollView>
       )}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: Math.max(bottom, SPACE.m) }]}>{footer}</View>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../theme/scheme';
 import { RADIUS, SPACE } from '../theme/tokens';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './Icon';
 import { Column, Row } from './Layout';
 import { Overlay } from './Overlay';
@@ -30,9 +31,9 @@ export function Sheet({ title, onClose, children, footer }: Props) {
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </Row>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FormScrollView>
         {footer ? <Column style={styles.footer}>{footer}</Column> : null}
       </View>
     </Overlay>

@@ -35,7 +35,7 @@ export function Waiting({ live: { refusal, retry } }: Props) {
     );
   }
   return (
-    <Column gap="m" role="progressbar" aria-label={t('common.loading')}>
+    <Column gap="m" accessible role="progressbar" aria-label={t('common.loading')}>
       {[1, 2, 3].map(card => (
         <Card key={card}>
           {(['55%', '90%', '70%'] as const).map(width => (

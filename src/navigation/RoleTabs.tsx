@@ -11,6 +11,7 @@ import type { IconName } from '../theme/symbols';
 import { FONTS, SPACE, TYPE } from '../theme/tokens';
 import { tabsFor } from './access';
 import { Bell } from './Bell';
+import { useLinkNavigation } from './incomingLinks';
 import type { TabName } from './params';
 import { ROUTES } from './routes';
 
@@ -34,9 +35,13 @@ export function RoleTabs() {
   const { bottom } = useSafeAreaInsets();
   const unread = useUnread();
   usePush();
+  useLinkNavigation();
   return (
     <Tabs.Navigator
       screenOptions={{
+        // Both bars have a fixed height, which would clip large system text.
+        headerTitleAllowFontScaling: false,
+        tabBarAllowFontScaling: false,
         headerTitleAlign: 'left',
         headerTitleStyle: TYPE.title,
         headerRight: () => <Bell unread={unread.notifications} />,

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Screen } from '../components/Screen';
 import { Waiting } from '../components/Waiting';
 import { useLive } from '../hooks/useLive';
@@ -14,12 +15,20 @@ import { navigationTheme } from '../theme/navigationTheme';
 import { useScheme } from '../theme/scheme';
 import { FONTS, TYPE } from '../theme/tokens';
 import { screensFor, stageOf } from './access';
+import { useLinkListener } from './incomingLinks';
 import { linking } from './linking';
 import type { ScreenName, StackParams } from './params';
 import { RoleTabs } from './RoleTabs';
 import { ROUTES } from './routes';
 
 const Stack = createNativeStackNavigator<StackParams>();
+
+const HEADER_TITLE_STYLE = {
+  fontFamily: FONTS.semibold,
+  fontSize: TYPE.heading.fontSize,
+  // The iOS header selects a face of the font's family by weight, whichever face is named.
+  fontWeight: Platform.OS === 'ios' ? '600' : 'normal',
+} as const;
 
 export function RootStack() {
   const { t } = useTranslation();
@@ -29,6 +38,7 @@ export function RootStack() {
   const signingUp = useSignUpForm(state => state.open);
   const account = useLive(accountId ? userById(accountId) : null);
   useLanguageInStep(account.data ?? null);
+  useLinkListener();
 
   // The sign-up form stays up between creating the sign-in and writing the account.
   if (accountId && account.data === undefined && !signingUp)
@@ -47,7 +57,7 @@ export function RootStack() {
         <Stack.Navigator
           screenOptions={{
             headerBackButtonDisplayMode: 'minimal',
-            headerTitleStyle: { fontFamily: FONTS.semibold, fontSize: TYPE.heading.fontSize },
+            headerTitleStyle: HEADER_TITLE_STYLE,
           }}
         >
           {stage === 'member' && (

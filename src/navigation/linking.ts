@@ -4,6 +4,9 @@ import type { StackParams } from './params';
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ['bunting://'],
+  // incomingLinks.ts handles a phone's links. The defaults drop those that arrive before sign-in.
+  getInitialURL: () => null,
+  subscribe: () => undefined,
   config: {
     initialRouteName: 'Tabs',
     screens: {

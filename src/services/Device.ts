@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { Point } from '../../domain/model/place';
+import type { Scheme } from '../theme/tokens';
 
 export interface PinMapProps {
   pin: Point;
@@ -41,4 +42,6 @@ export interface Device {
   currentPosition(): Promise<Point>;
   share(item: Shared): Promise<void>;
   openSystemSettings(): Promise<void>;
+  /** Applies `appearance` to what the system draws, such as the keyboard and native pickers. */
+  setAppearance(appearance: Scheme | 'system'): void;
 }

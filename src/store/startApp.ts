@@ -1,3 +1,5 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { speak } from '../i18n';
 import { connect, type Connection } from '../services/api/connection';
 import { followNetwork, useNetwork } from './network';
@@ -17,7 +19,16 @@ export async function startApp(connection: Connection): Promise<() => void> {
     usePreferences.subscribe(({ language }) => speak(language)),
     useNetwork.subscribe((now, before) => now.online && !before.online && flushOutbox()),
     followNetwork(),
+    refreshNetworkOnForeground(),
     followSignIn(),
   ];
   return () => stops.forEach(stop => stop());
+}
+
+/** iOS reports no connectivity changes to an app in the background. Returns an unsubscribe function. */
+function refreshNetworkOnForeground(): () => void {
+  const subscription = AppState.addEventListener('change', state => {
+    if (state === 'active') void NetInfo.refresh();
+  });
+  return () => subscription.remove();
 }

@@ -1,87 +1,194 @@
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { deleteApp } from 'firebase/app';
-import { Linking, Modal } from 'react-native';
+import { MapView, PointAnnotation } from '@rnmapbox/maps';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Appearance, Modal, NativeModules, Platform } from 'react-native';
+import sharp from 'sharp';
 import { PASSWORD, seededEmail } from '../../dev/logins';
-import { DebugApp } from '../../dev/phone';
-import { connection } from '../../src/services/api/connection';
-import { signOut } from '../../src/store/session';
+import { linkTo } from '../../domain/links';
+import { addressOf } from '../../src/services/api/connection';
+import {
+  expectNoText,
+  expectText,
+  fetchOwnedDocuments,
+  fillField,
+  findScreen,
+  fixtures,
+  getNavigation,
+  getStackNames,
+  launchApp,
+  launchSignedIn,
+  openLink,
+  pressLabel,
+  pressText,
+  signOutAndClose,
+} from './driver';
 
-// The whole app, from its debug entry point, on the seeded emulators. These tests change no data.
+const { seed, provider } = fixtures;
+const OWNER_EMAIL = seededEmail('owner');
 
-configure({ asyncUtilTimeout: 40_000 });
-jest.setTimeout(240_000);
+afterEach(signOutAndClose);
 
-const sees = async text => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
-const tap = async text => fireEvent.press((await screen.findAllByText(text)).at(-1));
-const follow = path =>
-  act(() =>
-    Linking.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener({ url: `bunting://${path}` }),
-    ),
-  );
-
-async function startAs(login) {
-  render(<DebugApp />);
-  await tap('Sign in');
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), seededEmail(login));
-  fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
-  await tap('Sign in');
+async function submitSignIn(email, password = PASSWORD) {
+  await pressText('Sign in');
+  await fillField('E-mail', email);
+  await fillField('Password', password);
+  fireEvent(screen.getByLabelText('Password'), 'submitEditing');
 }
 
-let errors;
-beforeEach(() => {
-  errors = jest.spyOn(console, 'error').mockImplementation(() => {});
-  Linking.addEventListener.mockReset().mockReturnValue({ remove() {} });
-  Linking.getInitialURL.mockResolvedValue(null);
+describe('links', () => {
+  test('a link that launches the app opens its screen above Home', async () => {
+    await launchSignedIn(provider.email);
+
+    await launchApp({ url: 'bunting://calendar' });
+
+    await findScreen('Calendar');
+    expect(getStackNames()).toEqual(['Tabs', 'Calendar']);
+  });
+
+  test('a link that arrives while signed out opens after sign-in', async () => {
+    await launchApp();
+    await findScreen('Welcome');
+
+    openLink('calendar');
+    await submitSignIn(provider.email);
+
+    await findScreen('Calendar');
+    expect(getStackNames()).toEqual(['Tabs', 'Calendar']);
+  });
+
+  test('a link to a tab closes the screens above the tabs', async () => {
+    await launchSignedIn(provider.email);
+    openLink('calendar');
+    await findScreen('Calendar');
+
+    openLink('messages');
+
+    await findScreen('Messages');
+    expect(getStackNames()).toEqual(['Tabs']);
+  });
+
+  test.each([
+    ['an unknown path', 'nowhere'],
+    ['a screen of another role', 'plan'],
+    ['an id with an escaped slash', 'people/a%2Fb'],
+  ])('a link to %s is ignored', async (_, path) => {
+    await launchSignedIn(provider.email);
+
+    openLink(path);
+
+    expect(getStackNames()).toEqual(['Tabs']);
+  });
 });
 
-afterEach(async () => {
-  await act(signOut);
-  await sees('Create account');
-  // Firestore's listeners update the app whenever the server answers, which is outside `act`.
-  expect(errors.mock.calls.filter(([message]) => !/\bact\(/.test(message))).toEqual([]);
-  errors.mockRestore();
+describe('modals', () => {
+  const DEPOSIT = '$440.00';
+
+  beforeEach(async () => {
+    await launchSignedIn(OWNER_EMAIL);
+    openLink(linkTo.offers(seed.musicNeedId));
+    await expectText('$2,200.00');
+    await pressText('Accept');
+    await expectText(DEPOSIT);
+  });
+
+  test('the back button closes a dialog and keeps its screen', async () => {
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    await expectNoText(DEPOSIT);
+    expect(getStackNames()).toEqual(['Tabs', 'Offers']);
+  });
+
+  test('a dialog is still open after a link has covered its screen', async () => {
+    openLink('notifications');
+    await findScreen('Notifications');
+    expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(Platform.OS === 'ios');
+
+    act(() => getNavigation().popTo('Offers', { needId: seed.musicNeedId }));
+
+    await expectText(DEPOSIT);
+  });
 });
 
-afterAll(() => deleteApp(connection().auth.app));
+test('the back button closes a sheet and keeps its screen', async () => {
+  await launchSignedIn(provider.email);
+  openLink('calendar');
+  await pressText('Events I can work at once');
 
-test('an organizer goes from Home to an event’s offers, and Back closes only the dialog', async () => {
-  await startAs('owner');
-  await sees('Needs your action');
-  await tap("Maya and Daniel's wedding");
-  await sees(/^Okafor family ranch.*Dripping Springs/);
-  await tap('Performance');
-  await sees('3 offers');
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
-  await tap('Accept');
-  await sees('$440.00');
-  act(() => void screen.UNSAFE_getByType(Modal).props.onRequestClose());
-  await waitFor(() => expect(screen.queryByText('$440.00')).toBeNull());
-  await sees('3 offers');
-
-  await follow('plan');
-  await sees('Guest count');
+  expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(0);
+  expect(getStackNames()).toEqual(['Tabs', 'Calendar']);
 });
 
-test('a provider reads a request, a booking and a chat, and follows links', async () => {
-  await startAs('performer');
-  await tap('Hill Country spring gala');
-  await sees('Submit bid');
+test('a tap on the map moves the pin when the map sends no drag events', async () => {
+  await launchSignedIn(OWNER_EMAIL);
+  openLink('plan');
+  await pressText('Choose on the map');
+  await pressText('Austin');
+  const map = await waitFor(() => screen.UNSAFE_getByType(MapView));
+  fireEvent(map.children[0], 'layout', { nativeEvent: { layout: { width: 390, height: 300 } } });
 
-  await follow('bookings');
-  await tap('Eastside night market');
-  await sees('Agreed terms');
-  await follow('messages');
-  await tap('Maya Okafor');
-  await sees(/Do you know “At Last”/);
-  await follow('calendar');
-  await sees('Events I can work at once');
-  await follow('settings');
-  await sees('Change password');
+  const roundRock = [-97.679, 30.508];
+  act(() => map.props.onPress({ geometry: { coordinates: roundRock } }));
+
+  await expectText(/^Round Rock, Texas/);
+  expect(screen.UNSAFE_getByType(PointAnnotation).props.coordinate).toEqual(roundRock);
 });
 
-test('a party seeker opens a public event', async () => {
-  await startAs('seeker');
-  await tap('Hill Country spring gala');
-  await sees(/Black tie, boots welcome/);
+test('a photo with EXIF orientation 8 and GPS uploads without a Blob and is stored upright, without GPS', async () => {
+  const jpeg = await sharp({ create: { width: 800, height: 600, channels: 3, background: 'teal' } })
+    .withMetadata({ orientation: 8 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '30/1 16/1 0/1' } })
+    .jpeg()
+    .toBuffer();
+  const asset = { uri: 'file:///portrait.jpg', base64: jpeg.toString('base64') };
+  NativeModules.ImagePicker.launchImageLibrary.mockImplementationOnce((_, callback) =>
+    callback({ assets: [asset] }),
+  );
+  await launchSignedIn(provider.email);
+  openLink(linkTo.profile(provider.id));
+
+  await pressText('Add photos');
+
+  const photo = await waitFor(async () => {
+    const photos = await fetchOwnedDocuments('photos', provider.id);
+    expect(photos).toHaveLength(1);
+    return photos[0];
+  });
+  const response = await fetch(addressOf(photo.url));
+  const { width, height, exif } = await sharp(Buffer.from(await response.arrayBuffer())).metadata();
+  expect({ width, height, exif }).toEqual({ width: 600, height: 800, exif: undefined });
+});
+
+test('the appearance chosen in Settings also applies to system views', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await launchSignedIn(provider.email);
+  openLink('settings');
+
+  await pressText('Dark');
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+
+  await pressText('System');
+  expect(setColorScheme).toHaveBeenLastCalledWith('unspecified');
+});
+
+describe('screen readers', () => {
+  test('an error is announced', async () => {
+    await launchApp();
+
+    await submitSignIn(provider.email, 'wrong password');
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        "The e-mail or password isn't right.",
+      ),
+    );
+  });
+
+  test('a switch has a native accessibility label', async () => {
+    await launchSignedIn(provider.email);
+
+    openLink('settings');
+
+    expect(await screen.findByLabelText('Payments')).toHaveProp('accessibilityLabel', 'Payments');
+  });
 });

@@ -1,12 +1,9 @@
 // Only the native side of each library is replaced. Their JavaScript and the app's adapters run.
-const { NativeModules, Platform } = require('react-native');
+const { AppState, DeviceEventEmitter, Linking, NativeModules, Platform } = require('react-native');
 require('@rnmapbox/maps/setup-jest');
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
-);
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock(
   'react-native-safe-area-context',
@@ -16,7 +13,12 @@ jest.mock(
 // The preset leaves the API level undefined, which react-native-share treats as below 19.
 if (Platform.OS === 'android') jest.spyOn(Platform, 'Version', 'get').mockReturnValue(35);
 
-const picker = () => ({ open: jest.fn(), dismiss: jest.fn() });
+AppState.currentState = 'active';
+AppState.addEventListener = (type, listener) =>
+  DeviceEventEmitter.addListener(`appState.${type}`, listener);
+Linking.addEventListener = (type, listener) => DeviceEventEmitter.addListener(type, listener);
+
+const createPickerModule = () => ({ open: jest.fn(), dismiss: jest.fn() });
 
 Object.assign(NativeModules, {
   SourceCode: {
@@ -24,13 +26,19 @@ Object.assign(NativeModules, {
   },
   PermissionsAndroid: { checkPermission: async () => false },
   ImagePicker: { launchImageLibrary: jest.fn() },
-  RNCDatePicker: picker(),
-  RNCTimePicker: picker(),
-  RNCMaterialDatePicker: picker(),
-  RNCMaterialTimePicker: picker(),
+  RNCDatePicker: createPickerModule(),
+  RNCTimePicker: createPickerModule(),
+  RNCMaterialDatePicker: createPickerModule(),
+  RNCMaterialTimePicker: createPickerModule(),
   RNCGeolocation: {
     setConfiguration: jest.fn(),
     getCurrentPosition: jest.fn(),
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+  },
+  RNCNetInfo: {
+    configure: jest.fn(),
+    getCurrentState: jest.fn(),
     addListener: jest.fn(),
     removeListeners: jest.fn(),
   },

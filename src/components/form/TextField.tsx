@@ -2,11 +2,12 @@ import { Input, InputField } from '@gluestack-ui/themed/build/components/Input';
 import { useState, type ReactNode, type Ref } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInputProps, type TextStyle } from 'react-native';
+import { StyleSheet, View, type TextInputProps, type TextStyle } from 'react-native';
 import { lengthOf } from '../../../domain/fields';
 import { usePalette } from '../../theme/scheme';
 import type { IconName } from '../../theme/symbols';
 import { FONTS, SPACE, TOUCH_TARGET, TYPE } from '../../theme/tokens';
+import { useKeyboardAwareRef } from '../FormScrollView';
 import { Icon, IconButton } from '../Icon';
 import { Text } from '../Text';
 import { Field, useBoxStyles, useField, type Bound } from './Field';
@@ -48,32 +49,35 @@ export function TextBox({
   const palette = usePalette();
   const box = useBoxStyles();
   const [focused, setFocused] = useState(false);
+  const fieldRef = useKeyboardAwareRef(focused, input.value);
   const length = lengthOf(input.value);
   const counter = max && length >= max * 0.8 ? `${length}/${max}` : undefined;
   const tall = { minHeight: Math.max(TOUCH_TARGET, lines * TYPE.body.lineHeight + 2 * SPACE.m) };
   return (
-    <Field label={hideLabel ? undefined : label} hint={hint} error={error} counter={counter}>
-      <Input
-        isInvalid={Boolean(error)}
-        style={StyleSheet.flatten([box.box, focused && box.focused, error ? box.invalid : null])}
-      >
-        {icon && <Icon name={icon} />}
-        <InputField
-          {...input}
-          aria-label={label}
-          onChangeText={onChange}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          placeholderTextColor={palette.quiet}
-          style={StyleSheet.flatten<TextStyle>([
-            styles.input,
-            input.multiline && [styles.multiline, tall],
-            { color: palette.text },
-          ])}
-        />
-        {typeof suffix === 'string' ? <Text colour="quiet">{suffix}</Text> : suffix}
-      </Input>
-    </Field>
+    <View ref={fieldRef}>
+      <Field label={hideLabel ? undefined : label} hint={hint} error={error} counter={counter}>
+        <Input
+          isInvalid={Boolean(error)}
+          style={StyleSheet.flatten([box.box, focused && box.focused, error ? box.invalid : null])}
+        >
+          {icon && <Icon name={icon} />}
+          <InputField
+            {...input}
+            aria-label={label}
+            onChangeText={onChange}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
+            placeholderTextColor={palette.quiet}
+            style={StyleSheet.flatten<TextStyle>([
+              styles.input,
+              input.multiline && [styles.multiline, tall],
+              { color: palette.text },
+            ])}
+          />
+          {typeof suffix === 'string' ? <Text colour="quiet">{suffix}</Text> : suffix}
+        </Input>
+      </Field>
+    </View>
   );
 }
 

@@ -31,6 +31,9 @@ export function ChangePassword({ navigation }: ScreenProps<'ChangePassword'>) {
           name="password"
           label={t('account.password.current')}
           autoComplete="current-password"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('next')}
         />
         <PasswordField
           control={form.control}
@@ -38,6 +41,7 @@ export function ChangePassword({ navigation }: ScreenProps<'ChangePassword'>) {
           label={t('account.password.new')}
           hint={t('auth.passwordHint', { limit: PASSWORD_MIN })}
           autoComplete="new-password"
+          returnKeyType="go"
           onSubmitEditing={() => submit.run()}
         />
       </Card>

@@ -28,12 +28,20 @@ export function SignIn({ navigation }: ScreenProps<'SignIn'>) {
         </Text>
       </Column>
       <Card>
-        <EmailField control={form.control} name="email" label={t('auth.email')} />
+        <EmailField
+          control={form.control}
+          name="email"
+          label={t('auth.email')}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
         <PasswordField
           control={form.control}
           name="password"
           label={t('auth.password')}
           autoComplete="current-password"
+          returnKeyType="go"
           onSubmitEditing={() => submit.run()}
         />
       </Card>

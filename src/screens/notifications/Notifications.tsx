@@ -19,7 +19,7 @@ export function Notifications() {
   const now = useNow();
   const { role } = useMe();
   const { list, hasUnread, markAll } = useNotifications();
-  const { open } = useTargets();
+  const { openTarget } = useTargets();
   return (
     <Screen fixed>
       <PagedList
@@ -40,7 +40,7 @@ export function Notifications() {
           <NotificationRow
             notification={notification}
             age={format.ago(notification.createdAt, now)}
-            onOpen={open}
+            onOpen={openTarget}
           />
         )}
         blank={

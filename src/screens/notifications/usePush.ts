@@ -13,7 +13,7 @@ export function usePush(): void {
   const { push } = useServices();
   const online = useOnline();
   const format = useFormat();
-  const { isShowing, open } = useTargets();
+  const { isTargetFocused, openTarget } = useTargets();
 
   useEffect(() => {
     if (!online) return;
@@ -24,12 +24,12 @@ export function usePush(): void {
     );
   }, [push, online]);
 
-  const onTap = useEffectEvent(open);
+  const onTap = useEffectEvent(openTarget);
   const onArrival = useEffectEvent((notification: Notification) => {
-    if (isShowing(notification)) return markRead(notification);
+    if (isTargetFocused(notification)) return markRead(notification);
     showToast(`${notification.eventTitle}: ${sentenceOf(notification, format)}`, {
       kind: 'news',
-      onPress: () => open(notification),
+      onPress: () => openTarget(notification),
     });
   });
 

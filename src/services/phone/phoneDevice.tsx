@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import type { Device } from '../Device';
 import { currentPosition } from './currentPosition';
 import { MapboxPinMap } from './MapboxPinMap';
@@ -14,4 +14,6 @@ export const phoneDevice: Device = {
   currentPosition: () => currentPosition(),
   share: item => share(item),
   openSystemSettings: () => Linking.openSettings(),
+  setAppearance: appearance =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
 };

@@ -40,9 +40,9 @@ export function AlbumTabs({ mine, albums, album, photos, openAlbum }: PortfolioS
           {t('profiles.photos.title')}
         </Text>
         {mine && !album && (
-          <Row>
+          <Column>
             <Button compact kind="plain" {...create} />
-          </Row>
+          </Column>
         )}
         {mine && album && (
           <Row gap="none">

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StatusBar, View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Person } from '../../../../domain/model/people';
 import { IconButton } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
+import { ScreenModal } from '../../../components/ScreenModal';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../theme/scheme';
 import { SPACE } from '../../../theme/tokens';
@@ -47,12 +48,9 @@ export function Viewer({ portfolio, owner, firstId, onClose }: Props) {
 
   const position = { number: index + 1, total: `${photos.length}${hasMore ? '+' : ''}` };
   return (
-    <Modal
+    <ScreenModal
       aria-label={t('profiles.photos.title')}
       aria-hidden={task !== undefined}
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
       onRequestClose={onClose}
     >
       <StatusBar barStyle="light-content" />
@@ -113,7 +111,7 @@ export function Viewer({ portfolio, owner, firstId, onClose }: Props) {
           />
         </Row>
       </View>
-    </Modal>
+    </ScreenModal>
   );
 }
 

@@ -1,0 +1,53 @@
+/** Packages that ship Flow, TypeScript, JSX or ES modules. */
+const UNCOMPILED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@gluestack-',
+  '@legendapp',
+  '@expo/html-elements',
+  '@rnmapbox',
+  'standard-navigation',
+  'firebase/',
+  '@firebase/(?!firestore)',
+];
+
+const FLOW_SOURCES =
+  'node_modules/(react-native|@react-native|@react-native-community/datetimepicker)/.*\\.js$';
+
+const createSwcTransform = parser => [
+  '@swc/jest',
+  { jsc: { target: 'es2022', parser, transform: { react: { runtime: 'automatic' } } } },
+];
+
+/** The Jest project that runs the app as `platform`, which is 'android' or 'ios'. */
+exports.createPhoneProject = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  testMatch: ['<rootDir>/test/phone/*.test.tsx'],
+  globalSetup: '<rootDir>/test/phone/createFixtures.ts',
+  setupFiles: ['<rootDir>/test/phone/hermes.js', '<rootDir>/test/phone/nativeModules.js'],
+  setupFilesAfterEnv: [
+    '@testing-library/react-native/dont-cleanup-after-each',
+    '<rootDir>/test/phone/failOnConsoleError.js',
+  ],
+  // Babel is many times slower than SWC, so it compiles only the Flow sources.
+  transform: {
+    [FLOW_SOURCES]: createSwcTransform({
+      syntax: 'flow',
+      jsx: true,
+      all: true,
+      enums: true,
+      components: true,
+    }),
+    '\\.ts$': createSwcTransform({ syntax: 'typescript' }),
+    '\\.tsx$': createSwcTransform({ syntax: 'typescript', tsx: true }),
+    '\\.(js|jsx|mjs)$': createSwcTransform({ syntax: 'ecmascript', jsx: true }),
+  },
+  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})(?!.*\\.mjs$)`],
+  moduleNameMapper: {
+    '^@env$': '<rootDir>/test/phone/env.js',
+    // Firestore's React Native build needs XMLHttpRequest, which Node lacks.
+    '^firebase/firestore$': require.resolve('@firebase/firestore'),
+  },
+});
