@@ -40,6 +40,9 @@ describe('questions', () => {
     ['cómo pido un reembolso', 'owner', 'refunds'],
     ['uplod pics of my cakes', 'vendor', 'addPhotos'],
     ['anything fun on tonight?', 'seeker', 'findEvents'],
+    ['how do I accept a bid', 'planner', 'acceptOffer'],
+    ['was my bid accepted', 'planner', 'bidStatus'],
+    ['was my bid accepted', 'vendor', 'bidStatus'],
     ['counter-offer', 'owner', 'counterOffer'],
     ['counter-offer', 'performer', 'answerCounterOffer'],
   ])('%j from a %s is about %s', (message, role, expected) => {
@@ -56,6 +59,10 @@ describe('questions', () => {
     },
   );
 
+  test('"help" gets the greeting', () => {
+    expect(sendMessage('help').text).toBe(REPLY_TEXTS.en.greeting);
+  });
+
   test("a question about another role's feature says whose feature it is", () => {
     expect(sendMessage('how do I set up payouts').text).toBe(REPLY_TEXTS.en.providersOnly);
   });
@@ -65,6 +72,10 @@ describe('drafts', () => {
   test.each(['vendor', 'seeker'])('a %s is told who can plan events', role => {
     const { text, draft } = sendMessage('needs for a wedding', { role });
     expect({ text, draft }).toEqual({ text: REPLY_TEXTS.en.organizersOnly });
+  });
+
+  test('a block party is an event, not a question about blocking', () => {
+    expect(sendMessage('block party').draft.title).toBe('Block party');
   });
 
   test('a request with no event asks for a description', () => {

@@ -164,3 +164,27 @@ describe('budget', () => {
     );
   });
 });
+
+describe('services outside the vocabulary', () => {
+  test.each([
+    ['I need a falconer and a DJ', 'Falconer'],
+    ['we want a magician and a snow machine for the kids', 'Snow machine'],
+    ['gala with a calligrapher', 'Calligrapher'],
+    ['boda con un trapecista', 'Trapecista'],
+  ])('%j drafts %j', (description, note) => {
+    expect(draftNeeds(description, 'en-US')).toContainEqual({ category: 'other', note });
+  });
+
+  test.each([
+    "wedding, we don't need a falconer",
+    'wedding with a pirate theme',
+    'wedding with a toddler',
+    'I need a list for a wedding',
+  ])('%j drafts only the defaults', description => {
+    expect(getNotes(description)).toEqual(getNotes('wedding'));
+  });
+});
+
+test('an unlabeled number after the guest count is the budget', () => {
+  expect(sumCaps('charity gala, 300 guests, 40000')).toBe(40000_00);
+});

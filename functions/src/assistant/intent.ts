@@ -81,8 +81,8 @@ export function isDraftRequest({
   hasDraft,
 }: Message): boolean {
   const text = normalizeText(message);
-  const { kind, requests, excludedIds, guestCount, budget } = description;
-  const serviceCount = requests.length + excludedIds.length;
+  const { kind, requests, customServices, excludedIds, guestCount, budget } = description;
+  const serviceCount = requests.length + customServices.length + excludedIds.length;
   const figureCount = [guestCount, budget].filter(Boolean).length;
   const detailCount = (kind ? 1 : 0) + serviceCount + figureCount;
   const isHowTo = HOW_TO_CUE.test(text);

@@ -66,6 +66,8 @@ const LIMIT_PREFIX = new RegExp(
 const LIMIT_SUFFIX = new RegExp(
   `^ ${matchAny('max, tops, total, all in, for everything, para todo, como maximo, en total')}`,
 );
+/** Matches the text before the last number of "gala, 300 guests, 40000". */
+const AFTER_GUEST_COUNT = /\b(?:guests|people|invitados|personas)[,;] $/;
 const CLAUSE_END = /^(?:$|[,.;!?])/;
 const MIN_UNLABELED_BUDGET = 500;
 
@@ -127,8 +129,8 @@ function isBudgetAmount(amount: Amount): boolean {
   if (amount.currency || amount.isPerGuest) return true;
   if (amount.isAbbreviated)
     return !NON_MONEY_ABBREVIATION.test(textBefore) && !RESOLUTION_SUFFIX.test(textAfter);
-  const isLimit =
-    LIMIT_SUFFIX.test(textAfter) || (LIMIT_PREFIX.test(textBefore) && CLAUSE_END.test(textAfter));
+  const hasLimitPrefix = LIMIT_PREFIX.test(textBefore) || AFTER_GUEST_COUNT.test(textBefore);
+  const isLimit = LIMIT_SUFFIX.test(textAfter) || (hasLimitPrefix && CLAUSE_END.test(textAfter));
   return (
     isLimit &&
     amount.value >= MIN_UNLABELED_BUDGET &&

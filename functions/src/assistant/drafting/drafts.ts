@@ -43,6 +43,13 @@ function createNeeds(
   });
 }
 
+const createCustomNeed = (note: string): DraftedNeed => ({
+  serviceId: null,
+  category: 'other',
+  note,
+  budgetCap: null,
+});
+
 function isExcluded({ serviceId, category }: DraftedNeed, excludedIds: ServiceId[]): boolean {
   return excludedIds.some(excludedId => {
     const excluded = SERVICES[excludedId];
@@ -94,6 +101,7 @@ export function createDraft(description: ParsedDescription, language: Language):
     .map(serviceId => ({ serviceId }));
   const needs = [
     ...createNeeds(requests, description, language),
+    ...description.customServices.map(createCustomNeed),
     ...createNeeds(defaultRequests, description, language).filter(
       need => !isExcluded(need, excludedIds),
     ),
@@ -144,9 +152,12 @@ export function reviseDraft(
   const added = requested.filter(
     need => !retained.some(({ serviceId }) => serviceId === need.serviceId),
   );
-  const needs = [...retained, ...added].slice(0, EVENT_LIMITS.needs);
+  const addedCustom = change.customServices
+    .filter(name => !retained.some(({ note }) => note === name))
+    .map(createCustomNeed);
+  const needs = [...retained, ...added, ...addedCustom].slice(0, EVENT_LIMITS.needs);
   const budget = newBudget ?? draft.budget;
-  const affectsCaps = newBudget !== null || requested.length > 0;
+  const affectsCaps = newBudget !== null || requested.length + addedCustom.length > 0;
   return {
     title: draft.title,
     guestCount,

@@ -1,6 +1,7 @@
 import { maxBy, uniqBy } from 'es-toolkit';
 import { matchAny, normalizeText } from '../text';
 import { findAmounts, type Amount } from './amounts';
+import { findCustomServices } from './customServices';
 import { EVENT_KINDS, type EventKind } from './eventKinds';
 import { OWN_VENUE } from './exclusionCues';
 import { findExcludedValues } from './exclusions';
@@ -21,6 +22,8 @@ export interface ServiceRequest {
 export interface ParsedDescription {
   kind: EventKind | undefined;
   requests: ServiceRequest[];
+  /** Requested services that have no entry in `SERVICES`. */
+  customServices: string[];
   excludedIds: ServiceId[];
   /** Whether the description asks for the requested services and no others. */
   isExhaustive: boolean;
@@ -116,6 +119,7 @@ export function parseDescription(description: string, defaultCurrency: string): 
   return {
     kind: findKind(text),
     requests: uniqBy(requests, ({ term }) => term),
+    customServices: findCustomServices(description),
     excludedIds,
     isExhaustive: requests.length > 0 && EXHAUSTIVE_CUE.test(text),
     isFollowUp: FOLLOW_UP_CUE.test(text),

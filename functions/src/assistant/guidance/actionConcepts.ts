@@ -155,7 +155,8 @@ export const ACTION_CONCEPTS = {
   // No topic uses this concept. It keeps the verb "need" apart from an event's needs.
   want: { en: 'need, needed', es: 'necesito, necesitamos, necesita, recibir, recibo' },
   win: {
-    en: 'win, won, got the job, got the gig, chosen, picked me, hear back, heard back',
+    en: `win, won, got the job, got the gig, chosen, picked me, hear back, heard back,
+      my bid accepted, my offer accepted, accept my bid, accept my offer`,
     es: 'he ganado la, me han elegido, me eligieron, me aceptaron',
   },
   withdraw: {

@@ -17,8 +17,8 @@ export const SUBJECT_CONCEPTS = {
     es: 'oscuro, tema, modo claro, apariencia, modo noche',
   },
   assistant: {
-    en: 'assistant, bot, can you do, you help, are you, hello, hi, hey',
-    es: 'asistente, bot, puedes hacer, sabes hacer, quién eres, hola, buenas',
+    en: 'assistant, bot, can you do, you help, are you, help, hello, hi, hey',
+    es: 'asistente, bot, puedes hacer, sabes hacer, quién eres, ayuda, hola, buenas',
   },
   atOnce: {
     en: 'at once, in one go, all together, several, multiple, everyone',
@@ -90,7 +90,7 @@ export const SUBJECT_CONCEPTS = {
     es: 'correo, email, e mail, dirección de correo',
   },
   event: {
-    en: 'event, party, wedding, birthday, concert, festival, celebration, listing',
+    en: 'event, party, block party, wedding, birthday, concert, festival, celebration, listing',
     es: 'evento, fiesta, boda, cumpleaños, concierto, festival, planes',
   },
   fee: {

@@ -60,7 +60,7 @@ export const OFFER_TOPICS: Topic[] = [
     patterns: `accept, accept bid, hire, hire provider, choose bid, choose provider,
       notAllowed accept bid`,
     en: {
-      question: 'How do I accept an offer?',
+      question: 'How do I accept a bid?',
       answer: `Open the event, tap a need, then “Accept” on the offer that you want. The other offers for that need are declined, and you pay the ${DEPOSIT_PERCENT}% deposit next. After you change the date or place, an offer can be accepted only once its provider has kept or revised it.`,
     },
     es: {
