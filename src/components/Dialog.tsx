@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../hooks/useAction';
 import { themedStyles } from '../theme/scheme';
 import type { IconName } from '../theme/symbols';
@@ -39,6 +41,7 @@ export function Dialog({
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   const confirm = useAction(async () => {
     await props.onConfirm();
     onClose();
@@ -46,23 +49,21 @@ export function Dialog({
   const dismiss = () => confirm.busy || onClose();
   return (
     <Overlay label={title} position="center" onClose={dismiss}>
-      <FormScrollView
-        alwaysBounceVertical={false}
-        style={styles.dialog}
-        contentContainerStyle={styles.content}
-      >
-        <Column centred>
-          <IconDisc name={icon} size={64} tone={destructive ? 'error' : 'primary'} />
-          <Text role="heading" aria-level={2} size="lead" centred>
-            {title}
-          </Text>
-          <Text colour="quiet" centred>
-            {consequence}
-          </Text>
-        </Column>
-        {children}
-        <RefusalNotice refusal={confirm.refusal} />
-        <Column>
+      <View style={[styles.dialog, { marginBottom: Math.max(bottom, SPACE.l) }]}>
+        <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <Column centred>
+            <IconDisc name={icon} size={64} tone={destructive ? 'error' : 'primary'} />
+            <Text role="heading" aria-level={2} size="lead" centred>
+              {title}
+            </Text>
+            <Text colour="quiet" centred>
+              {consequence}
+            </Text>
+          </Column>
+          {children}
+        </FormScrollView>
+        <Column style={styles.footer}>
+          <RefusalNotice refusal={confirm.refusal} />
           <Button
             label={props.confirmLabel}
             destructive={destructive}
@@ -76,20 +77,20 @@ export function Dialog({
             onPress={dismiss}
           />
         </Column>
-      </FormScrollView>
+      </View>
     </Overlay>
   );
 }
 
 const useStyles = themedStyles(palette => ({
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
     alignSelf: 'center',
     width: '90%',
     maxWidth: 400,
-    marginBottom: SPACE.xl,
     borderRadius: RADIUS.dialog,
     backgroundColor: palette.card,
   },
-  content: { padding: SPACE.xl, gap: SPACE.l },
+  content: { padding: SPACE.xl, paddingBottom: SPACE.xs, gap: SPACE.l },
+  footer: { padding: SPACE.xl, paddingTop: SPACE.m },
 }));

@@ -61,7 +61,7 @@ export function RoleTabs() {
     >
       {tabsFor(role).map((name, index) => {
         const [label, focusedIcon, restingIcon] = (index > 0 && LOOKS[name]) || HOME;
-        const route = ROUTES[name] ?? ROUTES.Welcome;
+        const route = ROUTES[name];
         return (
           <Tabs.Screen
             key={name}

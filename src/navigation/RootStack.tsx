@@ -67,17 +67,15 @@ export function RootStack() {
               options={{ headerShown: false, title: t('common.appName') }}
             />
           )}
-          {screens
-            .filter(name => name in ROUTES)
-            .map(name => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                navigationKey={stage}
-                getComponent={ROUTES[name].screen as () => ComponentType}
-                options={{ title: t(ROUTES[name].title), headerShown: name !== 'Welcome' }}
-              />
-            ))}
+          {screens.map(name => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              navigationKey={stage}
+              getComponent={ROUTES[name].screen as () => ComponentType}
+              options={{ title: t(ROUTES[name].title), headerShown: name !== 'Welcome' }}
+            />
+          ))}
         </Stack.Navigator>
       </NavigationContainer>
     </MeContext>

@@ -16,7 +16,17 @@ const FLOW_SOURCES =
 
 const createSwcTransform = parser => [
   '@swc/jest',
-  { jsc: { target: 'es2022', parser, transform: { react: { runtime: 'automatic' } } } },
+  {
+    jsc: {
+      target: 'es2022',
+      parser,
+      transform: {
+        react: { runtime: 'automatic' },
+        // Flow's type-only class fields must not be initialized to undefined.
+        useDefineForClassFields: false,
+      },
+    },
+  },
 ];
 
 /** The Jest project that runs the app as `platform`, which is 'android' or 'ios'. */
@@ -31,7 +41,7 @@ exports.createPhoneProject = platform => ({
     '@testing-library/react-native/dont-cleanup-after-each',
     '<rootDir>/test/phone/failOnConsoleError.js',
   ],
-  // Babel is many times slower than SWC, so it compiles only the Flow sources.
+  // SWC compiles many times faster than Babel. `npm run check:release` covers the Babel build.
   transform: {
     [FLOW_SOURCES]: createSwcTransform({
       syntax: 'flow',

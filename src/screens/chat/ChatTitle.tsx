@@ -25,7 +25,7 @@ export function ChatTitle({ person }: { person: Person }) {
       style={({ pressed }) => [styles.title, { maxWidth }, pressed && PRESSED]}
     >
       <Avatar person={person} size={32} />
-      <Text size="heading" numberOfLines={1}>
+      <Text size="heading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
         {format.name(person)}
       </Text>
     </Pressable>
