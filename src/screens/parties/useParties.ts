@@ -30,7 +30,7 @@ export function useParties(radiusKm: number) {
   const holdsAllOf = (name: Period) =>
     !all.hasMore || (all.data?.at(-1)?.startAt ?? 0) >= bounds[name].startsBefore;
   const needsOwnList = period !== 'all' && online && !holdsAllOf(period);
-  const own = usePaged(around(needsOwnList ? period : 'all'));
+  const own = usePaged(needsOwnList ? around(period) : null);
 
   // A box inside the circle gives the least that there can be. If the box around the circle holds
   // no more than that one, the figures are exact.
