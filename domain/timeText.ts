@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, offsetAt, venueDay, type Span } from './time';
+import { DAY, HOUR, MINUTE, offsetAt, type Span } from './time';
 
 const STYLES = {
   day: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
@@ -10,17 +10,22 @@ export type TimeStyle = keyof typeof STYLES;
 
 const formats = new Map<string, Intl.DateTimeFormat>();
 
+/** `localMs` is an instant plus its zone's offset, so its UTC fields are the local ones. */
+function formatLocalTime(localMs: number, style: TimeStyle, locale: string): string {
+  const format =
+    formats.get(locale + style) ??
+    new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone: 'UTC' });
+  formats.set(locale + style, format);
+  return format.format(localMs);
+}
+
 export function formatInstant(
   epochMs: number,
   style: TimeStyle,
   timeZone: string,
   locale: string,
 ): string {
-  const format =
-    formats.get(locale + style) ??
-    new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone: 'UTC' });
-  formats.set(locale + style, format);
-  return format.format(epochMs + offsetAt(epochMs, timeZone));
+  return formatLocalTime(epochMs + offsetAt(epochMs, timeZone), style, locale);
 }
 
 /** A zone as "GMT+5:30". */
@@ -40,17 +45,20 @@ export function formatSpan(
   locale: string,
   readerZone?: string,
 ): string {
-  const formatDay = (epochMs: number) => formatInstant(epochMs, 'day', timeZone, locale);
-  const formatTime = (epochMs: number) => formatInstant(epochMs, 'time', timeZone, locale);
-  const formatDayAndTime = (epochMs: number) =>
-    preventLineBreaks(`${formatDay(epochMs)} · ${formatTime(epochMs)}`);
-  const timeRange = preventLineBreaks(`${formatTime(startAt)} – ${formatTime(endAt)}`);
-  const span =
-    venueDay(startAt, timeZone) === venueDay(endAt, timeZone)
-      ? `${formatDay(startAt)} · ${timeRange}`
-      : `${formatDayAndTime(startAt)} – ${formatDayAndTime(endAt)}`;
+  const formatDay = (localMs: number) => formatLocalTime(localMs, 'day', locale);
+  const formatTime = (localMs: number) => formatLocalTime(localMs, 'time', locale);
+  const formatDayAndTime = (localMs: number) =>
+    preventLineBreaks(`${formatDay(localMs)} · ${formatTime(localMs)}`);
+
   const offset = offsetAt(startAt, timeZone);
-  return readerZone && offsetAt(startAt, readerZone) === offset
-    ? span
-    : `${span} (${zoneLabel(offset)})`;
+  const start = startAt + offset;
+  const end = endAt + offsetAt(endAt, timeZone);
+  const formatTimeRange = () => preventLineBreaks(`${formatTime(start)} – ${formatTime(end)}`);
+  const isOneDay = Math.floor(start / DAY) === Math.floor(end / DAY);
+  const span = isOneDay
+    ? `${formatDay(start)} · ${formatTimeRange()}`
+    : `${formatDayAndTime(start)} – ${formatDayAndTime(end)}`;
+  const isReaderOffset =
+    readerZone === timeZone || (readerZone && offsetAt(startAt, readerZone) === offset);
+  return isReaderOffset ? span : `${span} (${zoneLabel(offset)})`;
 }

@@ -1,6 +1,6 @@
 import { Button as ButtonBase } from '@gluestack-ui/themed/build/components/Button';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { useTranslator } from '../hooks/useTranslator';
 import { useOnline } from '../store/network';
 import { usePalette } from '../theme/scheme';
 import type { IconName } from '../theme/symbols';
@@ -36,7 +36,7 @@ export function Button({
   needsConnection,
   compact,
 }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const palette = usePalette();
   const online = useOnline();
   const reason = needsConnection && !online ? t('refusals.offline') : disabledBecause;
@@ -47,26 +47,44 @@ export function Button({
     outlined: { borderColor: palette[tone], borderWidth: 1.5, backgroundColor: palette.card },
     plain: styles.low,
   }[kind];
+  const style = [styles.button, compact && styles.low, paint];
+  const disabled = Boolean(reason) || busy;
+  const baseProps = { 'aria-label': label, 'aria-busy': busy, onPress: () => onPress() };
+  const content = (
+    <>
+      {busy ? (
+        <ActivityIndicator aria-hidden color={palette[ink]} />
+      ) : (
+        icon && <Icon name={icon} colour={ink} />
+      )}
+      <Text weight="semibold" size={compact ? 'small' : 'body'} colour={ink} centred>
+        {label}
+      </Text>
+    </>
+  );
 
   return (
     <View style={[styles.frame, compact && styles.sharing]}>
-      <ButtonBase
-        aria-label={label}
-        aria-busy={busy}
-        isDisabled={Boolean(reason) || busy}
-        onPress={() => onPress()}
-        sx={WHEN_PRESSED}
-        style={StyleSheet.flatten([styles.button, compact && styles.low, paint])}
-      >
-        {busy ? (
-          <ActivityIndicator aria-hidden color={palette[ink]} />
-        ) : (
-          icon && <Icon name={icon} colour={ink} />
-        )}
-        <Text weight="semibold" size={compact ? 'small' : 'body'} colour={ink} centred>
-          {label}
-        </Text>
-      </ButtonBase>
+      {compact ? (
+        // List rows hold several compact buttons each, and gluestack's are slow to mount.
+        <Pressable
+          {...baseProps}
+          role="button"
+          disabled={disabled}
+          style={({ pressed }) => [style, pressed && PRESSED]}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <ButtonBase
+          {...baseProps}
+          isDisabled={disabled}
+          sx={WHEN_PRESSED}
+          style={StyleSheet.flatten(style)}
+        >
+          {content}
+        </ButtonBase>
+      )}
       {reason ? (
         <Text size="caption" colour="quiet" centred>
           {reason}

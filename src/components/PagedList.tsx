@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import type { Paged } from '../hooks/usePaged';
 import { usePalette } from '../theme/scheme';
 import { SPACE } from '../theme/tokens';
@@ -13,6 +13,9 @@ interface Props<Row> {
   /** What stands in an empty list. */
   blank: ReactElement;
   header?: ReactNode;
+  /** How many rows fill a phone's screen. The first render mounts only those. */
+  rowsPerScreen?: number;
+  onViewableItemsChanged?: FlatListProps<Row>['onViewableItemsChanged'];
 }
 
 /** A list of cards with its loading, empty, failed and offline states. Put it in a fixed `Screen`. */
@@ -21,6 +24,8 @@ export function PagedList<Row extends { id: string }>({
   renderRow,
   blank,
   header,
+  rowsPerScreen = 6,
+  onViewableItemsChanged,
 }: Props<Row>) {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -31,7 +36,8 @@ export function PagedList<Row extends { id: string }>({
       data={list.data}
       renderItem={({ item }) => renderRow(item)}
       onEndReached={list.loadMore}
-      initialNumToRender={6}
+      onViewableItemsChanged={onViewableItemsChanged}
+      initialNumToRender={rowsPerScreen}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import type { Person } from '../../domain/model/people';
 import { useFormat } from '../hooks/useFormat';
+import { useTranslator } from '../hooks/useTranslator';
 import { PRESSED } from '../theme/tokens';
 import { Avatar } from './Avatar';
 import { Icon } from './Icon';
@@ -20,7 +20,7 @@ export function PersonLink({
   size?: 48 | 60;
   children?: ReactNode;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const format = useFormat();
   const row = (

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslator } from '../hooks/useTranslator';
 import { usePalette } from '../theme/scheme';
 import { STATUS_TONES, type Status } from '../theme/symbols';
 import { RADIUS, SPACE, tintOf, type Tone } from '../theme/tokens';
@@ -16,7 +16,7 @@ export function Pill({ label, tone }: { label: string; tone: Tone }) {
 }
 
 export function StatusPill({ status }: { status: Status }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return <Pill label={t(`common.statuses.${status}`)} tone={STATUS_TONES[status]} />;
 }
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Reputation } from '../../domain/model/people';
 import { useFormat } from '../hooks/useFormat';
+import { useTranslator } from '../hooks/useTranslator';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -11,7 +11,7 @@ export function Rating({
 }: {
   of: Pick<Reputation, 'ratingAvg' | 'ratingCount'>;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   const rated = ratingCount > 0;
   return (

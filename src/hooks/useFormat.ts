@@ -6,7 +6,7 @@ import type { Refusal } from '../../domain/refusals';
 import { DAY, HOUR, MINUTE, type Span } from '../../domain/time';
 import { formatInstant, formatSpan, type TimeStyle } from '../../domain/timeText';
 import { deviceTimeZone, localeFor } from '../i18n/locale';
-import { usePreferences } from '../store/preferences';
+import { useLanguage } from './useLanguage';
 
 function formatsFor(language: Language) {
   const locale = localeFor(language);
@@ -58,6 +58,6 @@ const formats: Partial<Record<Language, Format>> = {};
 
 /** Words numbers, amounts, times, names and refusals in the reader's language and region. */
 export function useFormat(): Format {
-  const language = usePreferences(state => state.language);
+  const language = useLanguage();
   return (formats[language] ??= formatsFor(language));
 }

@@ -1,6 +1,7 @@
 import { StyledProvider } from '@gluestack-style/react';
 import type { PropsWithChildren } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
+import { LanguageContext } from '../hooks/useLanguage';
 import { usePreferences } from '../store/preferences';
 import { SchemeContext } from './scheme';
 import { FONTS, RADIUS, SPACE } from './tokens';
@@ -8,16 +9,16 @@ import { FONTS, RADIUS, SPACE } from './tokens';
 // Colours reach gluestack's controls through their style props, so its stock theme stays out.
 const gluestackConfig = { aliases: {}, tokens: { space: SPACE, radii: RADIUS, fonts: FONTS } };
 
-/** Follows the system's light or dark scheme unless Settings overrides it. */
+/** Provides the language, and the system's light or dark scheme unless Settings overrides it. */
 export function Themed({ children }: PropsWithChildren) {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const appearance = usePreferences(state => state.appearance);
+  const { appearance, language } = usePreferences();
   const scheme = appearance === 'system' ? system : appearance;
   return (
     <SchemeContext value={scheme}>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
       <StyledProvider config={gluestackConfig} colorMode={scheme}>
-        {children}
+        <LanguageContext value={language}>{children}</LanguageContext>
       </StyledProvider>
     </SchemeContext>
   );

@@ -34,6 +34,7 @@ export function BookingList({ side, header }: { side: Side; header: ReactNode })
   };
   return (
     <PagedList
+      rowsPerScreen={3}
       list={list}
       header={
         <>

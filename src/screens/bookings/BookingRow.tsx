@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { dueOn } from '../../../domain/ledger';
 import { otherSide, partyId, type Engagement, type Side } from '../../../domain/model/engagements';
 import { hasOpenProblem, nextMove } from '../../../domain/workflow';
@@ -11,6 +10,7 @@ import { Row } from '../../components/Layout';
 import { StatusPill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslator } from '../../hooks/useTranslator';
 
 export const BookingRow = memo(function BookingRow({
   engagement,
@@ -19,7 +19,7 @@ export const BookingRow = memo(function BookingRow({
   engagement: Engagement;
   side: Side;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const format = useFormat();
   const { id, event, category, status, price, currency, waitingOn } = engagement;

@@ -1,10 +1,10 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import type { Message } from '../../../domain/model/chat';
 import { Chip } from '../../components/Chips';
 import { Column, Row } from '../../components/Layout';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslator } from '../../hooks/useTranslator';
 import { PRESSED } from '../../theme/tokens';
 import { SentBubble } from './Bubble';
 
@@ -17,7 +17,7 @@ interface Props {
 
 /** A tap offers to report the message. A long press is left to the system, for copying. */
 export const ReceivedMessage = memo(function ReceivedMessage({ message, name, onReport }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const time = useFormat().instant(message.sentAt, 'time');
   const [offering, setOffering] = useState(false);
 

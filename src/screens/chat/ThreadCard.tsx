@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Thread } from '../../../domain/model/chat';
 import { Avatar } from '../../components/Avatar';
 import { ListCard } from '../../components/Card';
@@ -8,6 +7,7 @@ import { Row } from '../../components/Layout';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslator } from '../../hooks/useTranslator';
 
 interface Props {
   thread: Thread;
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export const ThreadCard = memo(function ThreadCard({ thread, when }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const format = useFormat();
   const { lastText: text, unreadCount: count } = thread;

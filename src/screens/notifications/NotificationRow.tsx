@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { Notification, NotificationType } from '../../../domain/model/notifications';
 import { Card } from '../../components/Card';
@@ -7,6 +6,7 @@ import { IconDisc } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslator } from '../../hooks/useTranslator';
 import { themedStyles } from '../../theme/scheme';
 import type { IconName } from '../../theme/symbols';
 import { PRESSED, type Tone } from '../../theme/tokens';
@@ -55,7 +55,7 @@ interface Props {
 }
 
 export const NotificationRow = memo(function NotificationRow({ notification, age, onOpen }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   const styles = useStyles();
   const { type, read, eventTitle, category } = notification;

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { Bid } from '../../../domain/model/bids';
 import type { PublishedNeed } from '../../../domain/model/events';
 import { isOutdated } from '../../../domain/offers';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
+import { useTranslator } from '../../hooks/useTranslator';
 
 export interface Answer {
   kind: 'accept' | 'counter' | 'decline';
@@ -21,7 +21,7 @@ export interface OfferProps {
 }
 
 export function AcceptButton({ bid, need, open, onAnswer }: OfferProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const waiting = isOutdated(bid, need) ? t('offers.accept.waiting') : null;
   return (
     <Button
@@ -35,7 +35,7 @@ export function AcceptButton({ bid, need, open, onAnswer }: OfferProps) {
 }
 
 export function OfferActions(offer: OfferProps) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const { bid, open, onAnswer } = offer;
   return (

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isOutdated } from '../../../domain/offers';
 import { Card } from '../../components/Card';
 import { Fact } from '../../components/Fact';
@@ -8,6 +7,7 @@ import { PersonLink } from '../../components/PersonLink';
 import { Rating } from '../../components/Rating';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslator } from '../../hooks/useTranslator';
 import { PriceHistory } from '../requests/PriceHistory';
 import { Coverage } from './Coverage';
 import { OfferActions, type OfferProps } from './OfferActions';
@@ -21,7 +21,7 @@ interface Props extends OfferProps {
 }
 
 export const OfferCard = memo(function OfferCard({ compared, onCompare, ...offer }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   const { bid, need, open } = offer;
   return (

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import type { Bid } from '../../../domain/model/bids';
 import type { PublishedNeed } from '../../../domain/model/events';
 import { excessOf, isOutdated } from '../../../domain/offers';
 import { Pill, StatusPill } from '../../components/Pill';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslator } from '../../hooks/useTranslator';
 
 /** How an offer ended, or what to beware of while it is pending. Put it in a row that wraps. */
 export function OfferMarks({ bid, need }: { bid: Bid; need: PublishedNeed }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   if (bid.status !== 'pending') {
     const undone = bid.status === 'accepted' && bid.id !== need.acceptedBidId;

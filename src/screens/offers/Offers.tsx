@@ -23,6 +23,7 @@ import { OfferCard } from './OfferCard';
 import { useMarkSeen } from './useMarkSeen';
 import { useNeed } from './useNeed';
 import { useOffers } from './useOffers';
+import { useReachedRows } from './useReachedRows';
 import { useShortlist } from './useShortlist';
 
 const ANSWERS = { accept: AcceptDialog, counter: CounterSheet, decline: DeclineDialog };
@@ -43,7 +44,8 @@ function OfferList({ need }: { need: PublishedNeed }) {
   const offers = useOffers(need, order);
   const shown = offers.data?.map(({ bid }) => bid) ?? [];
   const shortlist = useShortlist(shown);
-  useMarkSeen(shown);
+  const { reachedCount, onViewableItemsChanged } = useReachedRows();
+  useMarkSeen(shown.slice(0, reachedCount));
   const Answering = answer && ANSWERS[answer.kind];
 
   return (
@@ -52,7 +54,9 @@ function OfferList({ need }: { need: PublishedNeed }) {
       footer={shortlist.bidIds.length > 0 && <CompareBar needId={need.id} {...shortlist} />}
     >
       <PagedList
+        rowsPerScreen={2}
         list={offers}
+        onViewableItemsChanged={onViewableItemsChanged}
         blank={<NoOffers need={need} />}
         header={
           <Column>

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { Text } from '../../components/Text';
+import { useTranslator } from '../../hooks/useTranslator';
 import { PRESSED } from '../../theme/tokens';
 
 /** An offer's terms. Long ones stop at a word within `length` characters until they are tapped. */
 export function Terms({ terms, length = 140 }: { terms: string; length?: number }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [unfolded, setUnfolded] = useState(false);
   const opening = [...terms].slice(0, length).join('');
   if (opening === terms) {

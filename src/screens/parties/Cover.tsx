@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Listing } from '../../../domain/model/listings';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslator } from '../../hooks/useTranslator';
 import { usePalette } from '../../theme/scheme';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/tokens';
 import { Garland } from './Garland';
@@ -21,7 +21,7 @@ interface Props {
 
 /** The top of an event's card: bunting and its day, on a colour that the event keeps everywhere. */
 export function Cover({ listing: { title, startAt, place }, standing, children }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   const palette = usePalette();
   const lot = [...title].reduce((sum, character) => sum + character.charCodeAt(0), 0);

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { distanceKm } from '../../../domain/geo';
 import type { Point } from '../../../domain/model/place';
 import { Fact } from '../../components/Fact';
 import { useFormat } from '../../hooks/useFormat';
 import { useMe } from '../../hooks/useMe';
+import { useTranslator } from '../../hooks/useTranslator';
 
 const IN_TOWN_KM = 0.1;
 
 /** How far a place is from the centre of the reader's city. */
 export function Distance({ to }: { to: Point }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   const home = useMe().city!;
   const km = distanceKm(home, to);

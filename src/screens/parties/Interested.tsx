@@ -18,6 +18,7 @@ export function Interested() {
   return (
     <Screen fixed>
       <PagedList
+        rowsPerScreen={3}
         list={list}
         renderRow={({ listing, state }) => (
           <PartyCard listing={listing} standing={standingOf(listing, now, state)} />

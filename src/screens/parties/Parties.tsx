@@ -30,6 +30,7 @@ export function Parties() {
   return (
     <Screen fixed>
       <PagedList
+        rowsPerScreen={3}
         list={list}
         renderRow={listing => <PartyCard listing={listing} standing={standingOf(listing, now)} />}
         header={

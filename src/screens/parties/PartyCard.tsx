@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Listing } from '../../../domain/model/listings';
 import { ListCard } from '../../components/Card';
 import { FoldedAddress } from '../../components/Fact';
 import { IconButton } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslator } from '../../hooks/useTranslator';
 import { keepListing } from '../../services/api/listings';
 import { Cover } from './Cover';
 import { Distance } from './Distance';
@@ -48,7 +48,7 @@ export const PartyCard = memo(function PartyCard({ listing, standing }: Props) {
 });
 
 function Heart({ listing }: { listing: Listing }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { interested, toggle } = useInterest(listing);
   return (
     <IconButton

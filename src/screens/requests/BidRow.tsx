@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Bid } from '../../../domain/model/bids';
 import { ListCard } from '../../components/Card';
 import { Fact, Figure, FoldedAddress } from '../../components/Fact';
 import { StatusPill } from '../../components/Pill';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslator } from '../../hooks/useTranslator';
 import { SeenFact } from './SeenFact';
 
 export const BidRow = memo(function BidRow({ bid }: { bid: Bid }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const format = useFormat();
   const { event, status, counterPrice, currency } = bid;

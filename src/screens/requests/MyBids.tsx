@@ -32,6 +32,7 @@ export function MyBids({ header }: { header?: ReactNode }) {
 
   return (
     <PagedList
+      rowsPerScreen={3}
       list={bids}
       renderRow={bid => <BidRow bid={bid} />}
       header={

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { Bid } from '../../../domain/model/bids';
 import { partyId } from '../../../domain/model/engagements';
 import { Avatar } from '../../components/Avatar';
@@ -6,10 +5,11 @@ import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useMe } from '../../hooks/useMe';
+import { useTranslator } from '../../hooks/useTranslator';
 
 /** Who named which price, oldest first, for either side to read. An opening bid alone shows nothing. */
 export function PriceHistory({ bid }: { bid: Bid }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   const me = useMe();
   if (bid.history.length < 2) return null;

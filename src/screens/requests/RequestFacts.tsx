@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import type { Offer } from '../../../domain/bidding';
 import type { Clash } from '../../../domain/clashes';
 import type { Match } from '../../../domain/model/bids';
 import { excessOf } from '../../../domain/offers';
 import { Fact, Figure } from '../../components/Fact';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslator } from '../../hooks/useTranslator';
 import { hoursCovered } from '../offers/wording';
 
 /** A request's size and distance in words. */
 export function useRequestWords({ event, distanceKm }: Match) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   return {
     guests: t('requests.guests', {
@@ -24,7 +24,7 @@ export function useRequestWords({ event, distanceKm }: Match) {
 }
 
 export function BudgetCap({ request: { need, event } }: { request: Match }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   return need.budgetCap === null ? (
     <Figure label={t('requests.cap')} value={t('requests.noCap')} />
@@ -34,7 +34,7 @@ export function BudgetCap({ request: { need, event } }: { request: Match }) {
 }
 
 export function ClashMark({ clash }: { clash: Clash | null }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   if (!clash) return null;
   return (
     <Fact icon="calendar-alert" tone="warning">
@@ -51,7 +51,7 @@ export function PriceMark({
   offer: Pick<Offer, 'price' | 'currency'>;
   request: Match;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   if (offer.currency !== event.currency)
     return (
@@ -68,7 +68,13 @@ export function PriceMark({
   );
 }
 
-export function CoverMark({ offer, request: { event } }: { offer: Pick<Offer, 'availableFrom' | 'availableTo'>; request: Match }) {
+export function CoverMark({
+  offer,
+  request: { event },
+}: {
+  offer: Pick<Offer, 'availableFrom' | 'availableTo'>;
+  request: Match;
+}) {
   const { whole, sentence } = hoursCovered({ ...offer, event }, useFormat());
   return (
     <Fact icon="clock-check-outline" tone={whole ? 'success' : 'warning'}>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Clash } from '../../../domain/clashes';
 import type { Match } from '../../../domain/model/bids';
 import { ListCard } from '../../components/Card';
@@ -10,6 +9,7 @@ import { Row } from '../../components/Layout';
 import { Pill, StatusPill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslator } from '../../hooks/useTranslator';
 import { toggleDismissed } from './dismissal';
 import { BudgetCap, ClashMark, useRequestWords } from './RequestFacts';
 
@@ -21,7 +21,7 @@ interface Props {
 }
 
 export const RequestRow = memo(function RequestRow({ request, clash, onQuickBid }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const format = useFormat();
   const { event, need, dismissed } = request;
@@ -64,7 +64,7 @@ export const RequestRow = memo(function RequestRow({ request, clash, onQuickBid 
 });
 
 function RequestPill({ request: { seen, bidStatus, need } }: { request: Match }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   if (bidStatus === null)
     return seen ? null : <Pill label={t('requests.pills.new')} tone="primary" />;
   if (bidStatus === 'pending') return <Pill label={t('requests.pills.sent')} tone="secondary" />;

@@ -58,6 +58,7 @@ function MatchedRequests() {
   return (
     <Screen fixed>
       <PagedList
+        rowsPerScreen={3}
         list={requests}
         blank={blank}
         header={

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import type { Bid } from '../../../domain/model/bids';
 import { Fact } from '../../components/Fact';
+import { useTranslator } from '../../hooks/useTranslator';
 
 export function SeenFact({ bid }: { bid: Bid }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return bid.seenByOrganizer ? (
     <Fact icon="check-all" tone="success">
       {t('requests.bid.seen')}

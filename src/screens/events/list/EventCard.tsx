@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shownStatusOf } from '../../../../domain/eventGroups';
 import { isOngoing } from '../../../../domain/eventStatus';
 import { ListCard } from '../../../components/Card';
@@ -8,10 +7,11 @@ import { Fact, FoldedAddress } from '../../../components/Fact';
 import { Meter } from '../../../components/Meter';
 import { StatusPill } from '../../../components/Pill';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslator } from '../../../hooks/useTranslator';
 import type { EventRow } from './eventRows';
 
 export const EventCard = memo(function EventCard({ event }: { event: EventRow }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   const navigation = useNavigation();
   const now = Date.now();
@@ -43,7 +43,7 @@ export const EventCard = memo(function EventCard({ event }: { event: EventRow })
 });
 
 function BookingProgress({ event }: { event: EventRow }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const booked = event.engagementIds.length;
   const count = booked + event.openNeedCount;
   if (count === 0) return null;

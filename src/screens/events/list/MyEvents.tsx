@@ -71,6 +71,7 @@ export function MyEvents() {
   return (
     <Screen fixed footer={!isNewcomer && <Button icon="plus" {...create} />}>
       <PagedList
+        rowsPerScreen={3}
         list={list}
         header={header}
         blank={blank}
