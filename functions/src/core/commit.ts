@@ -1,3 +1,4 @@
+import { isEqual, pickBy } from 'es-toolkit';
 import {
   GrpcStatus,
   type DocumentReference,
@@ -39,6 +40,20 @@ export class Commit extends DocumentReader implements Writer {
 
   update<Doc>(ref: DocumentReference<Doc>, fields: NoInfer<PartialWithFieldValue<Doc>>): void {
     this.writes.push(() => this.transaction.update(ref as DocumentReference, fields as object));
+  }
+
+  /** Writes the fields of `after` that differ from `before`, or all of them for a new document. */
+  writeChanges<Doc extends object>(
+    ref: DocumentReference<Doc>,
+    before: Doc | undefined,
+    after: Doc,
+  ): void {
+    if (!before) return this.set(ref, after);
+    const changedFields = pickBy(
+      after,
+      (value, field) => !isEqual(value, before[field as keyof Doc]),
+    );
+    this.update(ref, changedFields as PartialWithFieldValue<Doc>);
   }
 
   /** Merges `fields` into a document, nested maps included, and creates the document if it is missing. */

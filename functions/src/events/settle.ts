@@ -94,8 +94,9 @@ function settleNeeds({ commit, event, needs, stored }: Dossier) {
       need.event = briefOf(event, 'matched');
       need.search = searchOf(need, event);
     }
-    if (stored?.needs.some(before => isEqual(before, need))) continue;
-    commit.set(commit.db.need(need.id), need);
+    const before = stored?.needs.find(({ id }) => id === need.id);
+    if (isEqual(before, need)) continue;
+    commit.writeChanges(commit.db.need(need.id), before, need);
     follow(need.id);
   }
   for (const { id } of stored?.needs ?? []) {
@@ -110,8 +111,9 @@ function settleEngagements({ commit, event, engagements, stored }: Dossier) {
     // A provider who is no longer booked learns nothing more about the event.
     if (engagement.status !== 'cancelled') engagement.event = briefOf(event, 'booked');
     engagement.waitingOn = waitingOn(engagement, commit.now);
-    if (stored?.engagements.some(before => isEqual(before, engagement))) continue;
-    commit.set(commit.db.doc('engagements', engagement.id), engagement);
+    const before = stored?.engagements.find(({ id }) => id === engagement.id);
+    if (isEqual(before, engagement)) continue;
+    commit.writeChanges(commit.db.doc('engagements', engagement.id), before, engagement);
   }
 }
 
@@ -139,7 +141,8 @@ function settleEvent({ commit, event, stored }: Dossier) {
   event.clientKey = clientKeyOf(event.client);
   event.listOrder = listOrderOf(event);
   if (isEqual(event, stored?.event)) return;
-  commit.set(commit.db.doc('events', event.id), { ...event, updatedAt: commit.now });
+  event.updatedAt = commit.now;
+  commit.writeChanges(commit.db.doc('events', event.id), stored?.event, event);
 
   const subject = { eventId: event.id };
   const before = stored && isLive(stored.event) ? stored.event : null;

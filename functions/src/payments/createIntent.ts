@@ -1,10 +1,11 @@
 import { pick } from 'es-toolkit';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { dueOn, type Due } from '../../../domain/ledger';
 import type { Engagement } from '../../../domain/model/engagements';
 import { isCharge, type Payment } from '../../../domain/model/payments';
 import { Refused } from '../../../domain/refusals';
 import { adapterOf, type Backend } from '../core/backend';
-import { transact, type Commit } from '../core/commit';
+import { isConflict } from '../core/commit';
 import type { CallerCommit, Handler } from '../core/handlers';
 import type { PaymentGateway } from '../services/PaymentGateway';
 import { askGateway } from './askGateway';
@@ -21,10 +22,13 @@ export const createIntent: Handler<'createIntent'> = {
 
 async function requestIntent(backend: Backend, gateway: PaymentGateway, payment: Payment) {
   const { id, engagementId, amount, currency, providerId: payeeId } = payment;
-  const { providerRef, clientSecret } = await askGateway(
-    gateway.createIntent({ engagementId, amount, currency, payeeId, idempotencyKey: id }),
-  );
-  if (!payment.inFlight) await transact(backend, commit => handOver(commit, id, providerRef));
+  const [{ providerRef, clientSecret }, snapshot] = await Promise.all([
+    askGateway(
+      gateway.createIntent({ engagementId, amount, currency, payeeId, idempotencyKey: id }),
+    ),
+    backend.db.doc('payments', id).get(),
+  ]);
+  if (!payment.inFlight) await markInFlight(snapshot, providerRef);
   return { paymentId: id, clientSecret, amount, currency };
 }
 
@@ -69,10 +73,22 @@ function newPayment(engagement: Engagement, { kind, amount }: Due, now: number):
   };
 }
 
-/** The sheet gets its secret only for a payment that is still being reconciled. */
-async function handOver(commit: Commit, paymentId: string, providerRef: string): Promise<void> {
-  const ref = commit.db.doc('payments', paymentId);
-  const payment = await commit.find(ref);
-  if (payment.status !== 'pending') throw new Refused(isCharge(payment) ? 'nothing_due' : 'busy');
-  if (!payment.inFlight) commit.update(ref, { providerRef, inFlight: true });
+/**
+ * The sheet gets its secret only for a payment that is still being reconciled. If the payment has
+ * changed since `snapshot`, the update fails and the check runs again.
+ */
+async function markInFlight(
+  snapshot: DocumentSnapshot<Payment>,
+  providerRef: string,
+): Promise<void> {
+  const payment = snapshot.data();
+  if (payment?.status !== 'pending') throw new Refused(isCharge(payment) ? 'nothing_due' : 'busy');
+  if (payment.inFlight) return;
+  const { ref, updateTime } = snapshot;
+  try {
+    await ref.update({ providerRef, inFlight: true }, { lastUpdateTime: updateTime });
+  } catch (error) {
+    if (!isConflict(error)) throw error;
+    await markInFlight(await ref.get(), providerRef);
+  }
 }

@@ -113,6 +113,8 @@ export const COPY_INVARIANTS = {
       );
       const expected = {
         openNeedCount: listIds('needs', { status: 'open' }).length,
+        unpaidEngagementCount: listIds('engagements', { status: 'accepted' }).length,
+        completedEngagementCount: listIds('engagements', { status: 'completed' }).length,
         interestCount: listIds('interests').length,
       };
       assertFields(event, expected, subject);
