@@ -1,3 +1,4 @@
+import './support/muteGatewayWarnings';
 import assert from 'node:assert/strict';
 import { randomInt } from 'node:crypto';
 import { parseArgs } from 'node:util';

@@ -129,7 +129,7 @@ describe('the schedule', () => {
 
     await market.travelTo(busy.event.endAt);
     expect(await busy.standing()).toMatchObject({
-      event: { ended: true },
+      event: { ended: true, status: 'confirmed' },
       needs: ['filled', 'closed', 'closed'],
       catering: { status: 'confirmed' },
       music: { ...REFUNDED, cancellation: { by: 'system', reason: 'event_ended' } },

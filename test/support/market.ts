@@ -3,6 +3,7 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { Actor, newId } from '../../dev/actors';
+import { enableTransactionRetries } from '../../dev/functions/emulatorTransactions';
 import { localAdapters } from '../../dev/functions/localAdapters';
 import { placeAt } from '../../domain/geo';
 import { categoriesFor } from '../../domain/roles';
@@ -35,6 +36,7 @@ export class Market {
     this.projectId = projectId;
     this.town = town;
     this.db = new Database(getFirestore(this.app));
+    enableTransactionRetries(this.db.firestore);
     this.backend = {
       db: this.db,
       auth: getAuth(this.app),

@@ -1,5 +1,5 @@
 import { pick } from 'es-toolkit';
-import { NOT_CANCELLED } from '../constants';
+import { NOT_CANCELLED, UNDELIVERED } from '../constants';
 import { isBlocked, listMembers } from '../selectors';
 import { assertEqual, assertFields } from './assertions';
 
@@ -84,6 +84,27 @@ export const COPY_INVARIANTS = {
         bidStatus,
         bidId && state.get('bids', bidId).status,
         `bidStatus of matches/${id}`,
+      );
+    }
+  },
+
+  "a provider's held slots equal their undelivered, agreed engagements"(state) {
+    for (const { id: providerId } of state.list('users')) {
+      const engagements = state.list('engagements', {
+        providerId,
+        status: UNDELIVERED,
+        reconfirmFrom: null,
+      });
+      const expected = Object.fromEntries(
+        engagements.map(({ id, eventId, event }) => [
+          id,
+          { id: eventId, ...pick(event, ['startAt', 'endAt']) },
+        ]),
+      );
+      assertEqual(
+        state.get('heldSlots', providerId)?.byEngagementId ?? {},
+        expected,
+        `heldSlots/${providerId}`,
       );
     }
   },
