@@ -1,6 +1,6 @@
 import { MapView, PointAnnotation } from '@rnmapbox/maps';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, Appearance, Modal, NativeModules, Platform } from 'react-native';
+import { AccessibilityInfo, Modal, NativeModules, Platform } from 'react-native';
 import sharp from 'sharp';
 import { PASSWORD, seededEmail } from '../../dev/logins';
 import { linkTo } from '../../domain/links';
@@ -160,7 +160,7 @@ test('a photo with EXIF orientation 8 and GPS uploads without a Blob and is stor
 });
 
 test('the appearance chosen in Settings also applies to system views', async () => {
-  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  const { setColorScheme } = NativeModules.Appearance;
   await launchSignedIn(provider.email);
   openLink('settings');
 

@@ -24,6 +24,12 @@ Object.assign(NativeModules, {
   SourceCode: {
     getConstants: () => ({ scriptURL: 'http://127.0.0.1:8081/dev/phone/index.bundle' }),
   },
+  Appearance: {
+    getColorScheme: () => 'light',
+    setColorScheme: jest.fn(),
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+  },
   PermissionsAndroid: { checkPermission: async () => false },
   ImagePicker: { launchImageLibrary: jest.fn() },
   RNCDatePicker: createPickerModule(),
