@@ -1,6 +1,7 @@
 import type { Place, Point } from './model/place';
 
 const EARTH_RADIUS_KM = 6371.0088;
+const ALL_LONGITUDES = { minLng: -180, maxLng: 180 };
 const radians = (angle: number) => (angle * Math.PI) / 180;
 const degrees = (angle: number) => (angle * 180) / Math.PI;
 
@@ -21,16 +22,31 @@ export function distanceKm(from: Point, to: Point): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
-/** The smallest box around a circle. It spans all longitudes across a pole or longitude 180. */
-export function boxAround(centre: Point, radiusKm: number): Box {
+/**
+ * The smallest box around a circle. Its longitudes continue past ±180 instead of wrapping, and span
+ * -180 to 180 when the circle contains a pole.
+ */
+export function getUnwrappedBox(centre: Point, radiusKm: number): Box {
   const arc = radiusKm / EARTH_RADIUS_KM;
   const minLat = Math.max(-90, centre.lat - degrees(arc));
   const maxLat = Math.min(90, centre.lat + degrees(arc));
+  if (minLat === -90 || maxLat === 90) return { minLat, maxLat, ...ALL_LONGITUDES };
   const halfWidth = degrees(Math.asin(Math.sin(arc) / Math.cos(radians(centre.lat))));
-  const wraps = minLat === -90 || maxLat === 90 || Math.abs(centre.lng) + halfWidth > 180;
-  return wraps
-    ? { minLat, maxLat, minLng: -180, maxLng: 180 }
-    : { minLat, maxLat, minLng: centre.lng - halfWidth, maxLng: centre.lng + halfWidth };
+  return { minLat, maxLat, minLng: centre.lng - halfWidth, maxLng: centre.lng + halfWidth };
+}
+
+const reachesAntimeridian = ({ minLng, maxLng }: Box) => minLng <= -180 || maxLng >= 180;
+
+/** The smallest box around a circle. It spans all longitudes across a pole or longitude 180. */
+export function boxAround(centre: Point, radiusKm: number): Box {
+  const box = getUnwrappedBox(centre, radiusKm);
+  return reachesAntimeridian(box) ? { ...box, ...ALL_LONGITUDES } : box;
+}
+
+/** Zero, and for a circle that reaches longitude 180, the full turn that maps it to the other side. */
+export function listLongitudeOffsets(centre: Point, radiusKm: number): number[] {
+  if (!reachesAntimeridian(getUnwrappedBox(centre, radiusKm))) return [0];
+  return [0, centre.lng > 0 ? -360 : 360];
 }
 
 /** The same town with a venue line and a pin. */

@@ -1,6 +1,6 @@
 import { isEqual, omit } from 'es-toolkit';
 import type { InputOf } from '../../../domain/actions';
-import { boxAround, townOf } from '../../../domain/geo';
+import { getUnwrappedBox, townOf } from '../../../domain/geo';
 import { bidderOf } from '../../../domain/model/people';
 import type { Place } from '../../../domain/model/place';
 import { defaultProviderSettings, type ProviderProfile } from '../../../domain/model/providers';
@@ -41,7 +41,7 @@ async function saveService(
   const { ratingAvg, ratingCount } = bidderOf(user);
   const profile: ProviderProfile = {
     ...service,
-    ...boxAround({ lat, lng }, service.serviceRadiusKm),
+    ...getUnwrappedBox({ lat, lng }, service.serviceRadiusKm),
     userId: user.id,
     lat,
     lng,

@@ -3,7 +3,7 @@ import type { PublishedNeed } from '../../../domain/model/events';
 import type { ProviderProfile } from '../../../domain/model/providers';
 import { blockedWith } from '../accounts/blocks';
 import type { Database } from '../core/database';
-import { providersFor } from './search';
+import { findMatchingProviders } from './search';
 
 export interface Audience {
   /** The providers who match a need now, by id. */
@@ -13,7 +13,10 @@ export interface Audience {
 }
 
 export async function audienceOf(db: Database, need: PublishedNeed): Promise<Audience> {
-  const [providers, blocked] = await Promise.all([providersFor(db, need), blockedWith(db, need.ownerId)]);
+  const [providers, blocked] = await Promise.all([
+    findMatchingProviders(db, need),
+    blockedWith(db, need.ownerId),
+  ]);
   const welcome = providers.filter(({ userId }) => !blocked.has(userId));
   return { eligible: new Map(welcome.map(provider => [provider.userId, provider])), blocked };
 }

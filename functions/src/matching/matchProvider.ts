@@ -4,7 +4,7 @@ import { blockedWith } from '../accounts/blocks';
 import { fanOut } from '../core/fanOut';
 import type { JobHandler } from '../jobs/kinds';
 import { refreshRequest, seenFrom, sendRequest } from './requests';
-import { needsFor } from './search';
+import { findMatchingNeeds } from './search';
 
 export const matchProvider: JobHandler<'matchProvider'> = async (backend, { providerId }) => {
   const { db } = backend;
@@ -14,7 +14,7 @@ export const matchProvider: JobHandler<'matchProvider'> = async (backend, { prov
     blockedWith(db, providerId),
   ]);
   const provider = stored.data();
-  const needs = (provider ? await needsFor(db, provider) : []).filter(
+  const needs = (provider ? await findMatchingNeeds(db, provider) : []).filter(
     need => !blocked.has(need.get('ownerId')),
   );
   const wanted = new Set(needs.map(({ id }) => id));

@@ -21,6 +21,7 @@ export const uploadPhoto: Handler<'uploadPhoto'> = {
       develop(original, 'thumbnail'),
     ]);
     await finishUpload(call, async (commit, owner) => {
+      if (albumId) commit.prefetch(commit.db.doc('albums', albumId));
       if (ownOrMissing(await commit.get(ref), owner)) return;
       await requireRoom(commit, owner, albumId);
       commit.set(ref, {
