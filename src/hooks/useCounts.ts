@@ -5,11 +5,11 @@ import { useLive, type Live } from './useLive';
 
 /**
  * The sizes of several lists, for counted chips. Firestore has no live count, so they are counted
- * again when the screen comes back into view and when the rows of `shown` change.
+ * again when the screen comes back into view and when the ids or statuses in `shown` change.
  */
 export function useCounts<Name extends string>(
   lists: Record<Name, ListSource<unknown>>,
-  shown: Live<{ id: string }[]>,
+  shown: Live<{ id: string; status?: string }[]>,
 ): Partial<Record<Name, number>> {
   const entries = Object.entries<ListSource<unknown>>(lists);
   const countAll = () =>
@@ -19,12 +19,14 @@ export function useCounts<Name extends string>(
   );
 
   const focused = useIsFocused();
-  const rows = shown.fresh ? shown.data?.map(({ id }) => id).join() : undefined;
+  const rowsKey = shown.fresh
+    ? shown.data?.map(({ id, status }) => [id, status]).join()
+    : undefined;
   const settled = useRef(false);
   useEffect(() => {
-    if (settled.current && focused && rows !== undefined) retry();
-    settled.current ||= rows !== undefined;
-  }, [focused, rows, retry]);
+    if (settled.current && focused && rowsKey !== undefined) retry();
+    settled.current ||= rowsKey !== undefined;
+  }, [focused, rowsKey, retry]);
 
   return Object.fromEntries(data ?? []);
 }

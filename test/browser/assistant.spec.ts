@@ -77,6 +77,20 @@ test('a drafted list is appended to the needs of an existing draft', async ({
     .toMatchObject([{ category: 'venue' }, { note: 'Taco truck' }, { note: 'Magician' }]);
 });
 
+test('a list that was opened in the editor and left does not fill the next new event', async ({
+  market,
+  phoneOf,
+}) => {
+  const phone = await openAssistant(await phoneOf(await market.join('owner')));
+  await phone.tap('What do I need for a wedding?');
+  await phone.tap('Use in a new draft');
+  await expect(phone.field('Title')).toHaveValue('Wedding');
+
+  await phone.open('plan');
+
+  await expect(phone.field('Title')).toHaveValue('');
+});
+
 test('a follow-up message revises the list in the chat', async ({ market, phoneOf }) => {
   const phone = await openAssistant(await phoneOf(await market.join('owner')));
   await sendMessage(phone, 'a DJ, a cake and flowers');

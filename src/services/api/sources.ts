@@ -37,8 +37,8 @@ type Order = [field: string, direction: OrderByDirection];
 
 export const COUNT_LIMIT = 100;
 
-// Offline, the SDK first reports its own empty memory. Only the server's answer may replace the
-// cache, and a change from one to the other is a metadata change.
+// Listeners wait for the first server snapshot, which can differ from a cached one only in metadata.
+// The SDK's memory cache is empty after a restart, and keeps an account's documents after sign-out.
 const WITH_METADATA = { includeMetadataChanges: true };
 
 /** A document, or null when it is gone. The rules hide whether a refused one exists. */
@@ -47,17 +47,25 @@ export function documentAt<Doc>(path: string): Source<Doc | null> {
   return {
     key: path,
     saved: () => readCachedDocument(path, id, `${parent}?`),
-    watch: (onData, onError) =>
-      onSnapshot(
-        doc(connection().firestore, path),
-        WITH_METADATA,
-        snapshot => {
-          if (snapshot.exists()) onData(snapshot.data() as Doc);
-          else if (!snapshot.metadata.fromCache) onData(null);
-        },
-        error => (error.code === 'permission-denied' ? onData(null) : onError(error)),
-      ),
+    watch: (...listeners) => watchDocument(path, ...listeners),
   };
+}
+
+function watchDocument<Doc>(
+  path: string,
+  onData: (data: Doc | null) => void,
+  onError: (error: unknown) => void,
+) {
+  let hasServerSnapshot = false;
+  return onSnapshot(
+    doc(connection().firestore, path),
+    WITH_METADATA,
+    snapshot => {
+      hasServerSnapshot ||= !snapshot.metadata.fromCache;
+      if (hasServerSnapshot) onData(snapshot.exists() ? (snapshot.data() as Doc) : null);
+    },
+    error => (error.code === 'permission-denied' ? onData(null) : onError(error)),
+  );
 }
 
 export const documentIn = <Name extends keyof Collections>(name: Name, id: string) =>

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { faultsInPlan } from '../../../../domain/eventPlan';
 import { placeAt } from '../../../../domain/geo';
 import { refusalOfRule } from '../../../../domain/refusals';
-import { blankValues, endAfterMove, planSchema, withPlan } from './planForm';
+import { blankValues, endAfterMove, omitExistingNeeds, planSchema, withPlan } from './planForm';
 
 const NOW = Date.UTC(2031, 0);
 
@@ -63,4 +63,10 @@ test('the end follows the start, unless it lay before it', () => {
   const [oldStart, newStart] = ['2031-05-01T22:00', '2031-05-08T21:00'];
   expect(endAfterMove('2031-05-02T03:00', oldStart, newStart)).toBe('2031-05-09T02:00');
   expect(endAfterMove('2031-05-01T03:00', oldStart, newStart)).toBe('2031-05-01T03:00');
+});
+
+test('a prefill omits the needs that the form already has', () => {
+  const cake = { category: 'catering', note: 'Cake' };
+  const drinks = { category: 'catering', note: 'Drinks' };
+  expect(omitExistingNeeds([cake, drinks], { ...blank, needs: [cake] })).toEqual([drinks]);
 });

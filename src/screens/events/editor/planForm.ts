@@ -70,6 +70,14 @@ export function withPlan(values: PlanValues, plan: Partial<EventPlan>, locale: s
   };
 }
 
+/** `needs` without those whose category and note are already in `values`. */
+export function omitExistingNeeds(needs: PlannedNeed[], values: PlanValues): PlannedNeed[] {
+  return needs.filter(
+    ({ category, note }) =>
+      !values.needs.some(need => need.category === category && need.note === note),
+  );
+}
+
 /** Reads a form into a plan. `faultsIn` adds the rules that span fields, so all errors show at once. */
 export function planSchema(
   values: PlanValues,

@@ -9,8 +9,7 @@ import { useMe } from '../../../hooks/useMe';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../../navigation/params';
 import { newId } from '../../../services/api/call';
-import { remember } from '../../../store/remembered';
-import { blankValues, planSchema, withPlan, type PlanValues } from './planForm';
+import { blankValues, omitExistingNeeds, planSchema, withPlan, type PlanValues } from './planForm';
 
 /** What the editor is open on. */
 export interface Subject {
@@ -44,11 +43,11 @@ export function usePlanForm({ formKey, plan, published, prefill }: Subject) {
     rememberAs: formKey,
   });
 
-  const applyPrefill = useEffectEvent((given: Partial<EventPlan>) => {
-    const needs = given.needs?.map(need => ({ ...need, key: newId() }));
-    const values = withPlan(form.getValues(), { ...given, needs }, locale);
-    form.reset(values);
-    remember(formKey, values);
+  // `reset` stores nothing, so a prefill that is left unedited does not return in a later form.
+  const applyPrefill = useEffectEvent(({ needs = [], ...fields }: Partial<EventPlan>) => {
+    const values = form.getValues();
+    const newNeeds = omitExistingNeeds(needs, values).map(need => ({ ...need, key: newId() }));
+    form.reset(withPlan(values, { ...fields, needs: newNeeds }, locale));
     navigation.setParams({ prefill: undefined });
   });
   useEffect(() => {
