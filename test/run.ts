@@ -3,12 +3,10 @@ import { once } from 'node:events';
 import { seedOnce } from '../dev/seed/seedOnce';
 import { onStop, runCommand } from '../dev/stack/command';
 import { pointAt, startEmulators } from '../dev/stack/emulators';
-import { DEV_PORT, portsFrom, PROJECT_ID } from '../dev/stack/ports';
+import { DEV_PORT, portsFrom, PROJECT_ID, TEST_PORT } from '../dev/stack/ports';
 import { chromiumPath, SetupError } from '../dev/stack/prerequisites';
 import { serveBuild } from '../dev/stack/web';
 import { assertIndexesDeclared } from './indexes/indexUsage';
-
-const TEST_PORT = 4600;
 
 const jest =
   (...projects) =>

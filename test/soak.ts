@@ -5,14 +5,13 @@ import { parseArgs } from 'node:util';
 import { countBy, isEqual, range } from 'es-toolkit';
 import { runCommand } from '../dev/stack/command';
 import { startEmulators } from '../dev/stack/emulators';
-import { portsFrom } from '../dev/stack/ports';
+import { portsFrom, TEST_PORT } from '../dev/stack/ports';
 import { SetupError } from '../dev/stack/prerequisites';
 import { checkModel } from './model/checkModel';
 import { RACES } from './model/races';
 import { runRace } from './model/runRace';
 import { Statistics } from './model/statistics';
 
-const SOAK_PORT = 4800;
 const ROUNDS_PER_RACE = 20;
 const CONCURRENT_HISTORIES = 4;
 const CONCURRENT_ROUNDS = 5;
@@ -75,7 +74,7 @@ async function soakRace(name, race) {
 runCommand(async () => {
   const options = parseOptions();
   console.log(`Seed: ${options.firstSeed}`);
-  const ports = portsFrom(Number(process.env.BUNTING_TEST_PORT ?? SOAK_PORT));
+  const ports = portsFrom(Number(process.env.BUNTING_TEST_PORT ?? TEST_PORT));
   await startEmulators({ name: 'soak', ports, portSetting: 'BUNTING_TEST_PORT' });
   await soakModel(options);
   for (const [name, race] of Object.entries(RACES)) await soakRace(name, race);

@@ -1,5 +1,6 @@
 export const PROJECT_ID = 'demo-bunting';
 export const DEV_PORT = 4300;
+export const TEST_PORT = 4600;
 
 /** A stack takes nine ports in a row. */
 export function portsFrom(first: number) {

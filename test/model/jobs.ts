@@ -11,10 +11,13 @@ const MAX_ROUNDS = 30;
 /** A duplicate run may requeue a job, and the local adapters store the time of each call. */
 const CHANGED_BY_DUPLICATE = ['jobs', 'localMail', 'localCharges'];
 
+const getSortKey = ({ kind, payload, runAt, attempts }) =>
+  [kind, ...Object.values(payload).sort(), runAt, attempts].join();
+
 /** The `[id, job]` pairs that are due. Ids are random, so they are sorted by content instead. */
 export function listDueJobs({ state, now }) {
   const dueJobs = state.listEntries('jobs').filter(([, { runAt }]) => runAt <= now);
-  return sortBy(dueJobs, [([, { kind, payload }]) => kind + Object.values(payload).sort()]);
+  return sortBy(dueJobs, [([, job]) => getSortKey(job)]);
 }
 
 /** Delivers a job as a trigger may: after a run that crashed part-way, or more than once. */

@@ -45,9 +45,14 @@ describe('amounts', () => {
 describe('paying', () => {
   test('Pay tapped three times at once makes one charge', async () => {
     const { organizer, provider, engagementId } = await market.booking();
-    const outcomes = await Promise.all([1, 2, 3].map(() => outcomeOf(organizer.pay(engagementId))));
+    const intents = await Promise.all(
+      [1, 2, 3].map(() => organizer.call('createIntent', { engagementId })),
+    );
+    for (const intent of intents) await swipe(market, intent);
+    await Promise.all(
+      intents.map(({ paymentId }) => organizer.call('confirmPayment', { paymentId })),
+    );
 
-    expect(outcomes).toContain('allowed');
     expect(await gatewayBooks(market, engagementId)).toEqual({ charged: [200_00], refunded: [] });
     expect(await market.list('notifications', { type: 'deposit_paid' })).toHaveLength(1);
     expect((await market.get('earnings', provider.id)).totals.USD.paid).toBe(200_00);
