@@ -22,7 +22,7 @@ export function ScreenModal({ children, ...props }: ModalProps) {
       statusBarTranslucent
       navigationBarTranslucent
       // iOS ignores the dismissal of a modal while a modal inside it is still animating.
-      animationType={isNested ? 'none' : 'fade'}
+      animationType={isNested && Platform.OS === 'ios' ? 'none' : 'fade'}
     >
       <InsideModalContext value>{children}</InsideModalContext>
     </Modal>

@@ -17,9 +17,9 @@ import {
   launchApp,
   launchSignedIn,
   openLink,
-  pressLabel,
   pressText,
   signOutAndClose,
+  VIEWPORT,
 } from './driver';
 
 const { seed, provider } = fixtures;
@@ -125,7 +125,7 @@ test('a tap on the map moves the pin when the map sends no drag events', async (
   await pressText('Choose on the map');
   await pressText('Austin');
   const map = await waitFor(() => screen.UNSAFE_getByType(MapView));
-  fireEvent(map.children[0], 'layout', { nativeEvent: { layout: { width: 390, height: 300 } } });
+  fireEvent(map.children[0], 'layout', { nativeEvent: { layout: VIEWPORT } });
 
   const roundRock = [-97.679, 30.508];
   act(() => map.props.onPress({ geometry: { coordinates: roundRock } }));

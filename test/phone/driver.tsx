@@ -6,6 +6,7 @@ import {
   render,
   screen,
   waitFor,
+  within,
 } from '@testing-library/react-native';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import {
@@ -18,7 +19,14 @@ import {
   query,
   where,
 } from 'firebase/firestore';
-import { DeviceEventEmitter, Linking, NativeModules, Platform } from 'react-native';
+import {
+  DeviceEventEmitter,
+  FlatList,
+  Linking,
+  NativeModules,
+  Platform,
+  ScrollView,
+} from 'react-native';
 import { PASSWORD } from '../../dev/logins';
 import { DebugApp } from '../../dev/phone';
 import { PROJECT_ID } from '../../dev/stack/ports';
@@ -29,6 +37,8 @@ import { hideToast } from '../../src/store/toast';
 // Drives the whole app, from its debug entry point, against the emulators.
 
 configure({ asyncUtilTimeout: 30_000 });
+
+export const VIEWPORT = { x: 0, y: 0, width: 390, height: 844 };
 
 const allFixtures = JSON.parse(process.env.PHONE_FIXTURES);
 export const fixtures = { ...allFixtures.shared, ...allFixtures[Platform.OS] };
@@ -78,14 +88,32 @@ export function setConnected(isConnected, { notify = true } = {}) {
   if (notify) emitNativeEvent('netInfo.networkStatusDidChange', state);
 }
 
-export const expectText = async text =>
-  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+const measuredLists = new WeakSet();
+
+/** Jest has no layout, and a list that was never measured renders only its first rows. */
+function measureLists(root) {
+  for (const list of root.findAllByType(FlatList)) {
+    if (measuredLists.has(list.instance)) continue;
+    measuredLists.add(list.instance);
+    const { onLayout, onContentSizeChange } = list.findByType(ScrollView).props;
+    onLayout({ nativeEvent: { layout: VIEWPORT } });
+    onContentSizeChange(VIEWPORT.width, VIEWPORT.height);
+  }
+}
+
+/** Waits for `text`, within `root` if one is given, and resolves to all its matches. */
+export function expectText(text, root = screen.UNSAFE_root) {
+  return waitFor(() => {
+    measureLists(root);
+    return within(root).getAllByText(text);
+  });
+}
 
 export const expectNoText = text =>
   waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 /** Presses the last match, which is the topmost one. */
-export const pressText = async text => fireEvent.press((await screen.findAllByText(text)).at(-1));
+export const pressText = async text => fireEvent.press((await expectText(text)).at(-1));
 
 export const pressLabel = async label => fireEvent.press(await screen.findByLabelText(label));
 

@@ -2,6 +2,7 @@ import { act, waitFor, within } from '@testing-library/react-native';
 import { seededEmail } from '../../dev/logins';
 import { ROUTES } from '../../src/navigation/routes';
 import {
+  expectText,
   findScreen,
   fixtures,
   getNavigation,
@@ -129,7 +130,7 @@ describe.each(ACCOUNTS)('for $name', ({ email, screens }) => {
     openScreen(name, params);
 
     const root = await findScreen(name);
-    await within(root).findAllByText(text);
+    await expectText(text, root);
     await waitFor(() =>
       expect(within(root).queryAllByRole('progressbar', { name: 'Loading' }).length).toBe(0),
     );
