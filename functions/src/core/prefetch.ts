@@ -2,7 +2,7 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 import type { ActionName, InputOf } from '../../../domain/actions';
 import { matchId } from '../../../domain/model/bids';
 import { threadId } from '../../../domain/model/chat';
-import { eventIdOf } from '../../../domain/model/events';
+import { eventIdOf, needIdOf } from '../../../domain/model/events';
 import { interestId } from '../../../domain/model/listings';
 import { blockId } from '../../../domain/model/people';
 import { phoneCodeOf } from '../accounts/phone';
@@ -43,7 +43,10 @@ const PREFETCHED_REFS: { [Name in ActionName]?: ListRefs<InputOf<Name>> } = {
     db.doc('interests', interestId(eventId, userId)),
   ],
 
-  saveDraft: listEventRefs,
+  saveDraft: (db, { eventId, plan }) => [
+    db.doc('events', eventId),
+    ...plan.needs.map(({ key }) => db.need(needIdOf(eventId, key))),
+  ],
   deleteDraft: listEventRefs,
   publishEvent: listEventRefs,
   editEvent: listEventRefs,

@@ -36,8 +36,10 @@ export const setBlocked: Handler<'setBlocked'> = async (commit, { userId, blocke
   ];
   for (const { organizer, provider } of trades) {
     if (!isOrganizer(organizer.role) || !provider.hasProviderProfile) continue;
-    if (blocked) await stopPendingBids(commit, organizer, provider);
-    await enqueueAddressSync(commit, organizer, provider);
+    await Promise.all([
+      blocked && stopPendingBids(commit, organizer, provider),
+      enqueueAddressSync(commit, organizer, provider),
+    ]);
     enqueueRematch(commit, provider.id);
   }
 };
@@ -48,10 +50,11 @@ async function enqueueAddressSync(commit: CallerCommit, organizer: User, provide
     commit.db
       .all('matches')
       .where('ownerId', '==', organizer.id)
-      .where('providerId', '==', provider.id),
+      .where('providerId', '==', provider.id)
+      .where('event.endAt', '>', commit.now),
   );
-  for (const { needId, open, bidId, event } of matches)
-    if ((bidId || !open) && commit.now < event.endAt) enqueue(commit, 'syncNeed', { needId });
+  for (const { needId, open, bidId } of matches)
+    if (bidId || !open) enqueue(commit, 'syncNeed', { needId });
 }
 
 async function stopPendingBids(commit: CallerCommit, organizer: User, provider: User) {
