@@ -7,8 +7,7 @@ const UNCOMPILED_PACKAGES = [
   '@expo/html-elements',
   '@rnmapbox',
   'standard-navigation',
-  'firebase/',
-  '@firebase/(?!firestore)',
+  '@?firebase/',
 ];
 
 const FLOW_SOURCES =
@@ -57,7 +56,5 @@ exports.createPhoneProject = platform => ({
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})(?!.*\\.mjs$)`],
   moduleNameMapper: {
     '^@env$': '<rootDir>/test/phone/env.js',
-    // Firestore's React Native build needs XMLHttpRequest, which Node lacks.
-    '^firebase/firestore$': require.resolve('@firebase/firestore'),
   },
 });

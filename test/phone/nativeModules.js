@@ -1,5 +1,6 @@
 // Only the native side of each library is replaced. Their JavaScript and the app's adapters run.
 const { AppState, DeviceEventEmitter, Linking, NativeModules, Platform } = require('react-native');
+const { Networking } = require('./networking');
 require('@rnmapbox/maps/setup-jest');
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -30,6 +31,7 @@ Object.assign(NativeModules, {
     addListener: jest.fn(),
     removeListeners: jest.fn(),
   },
+  Networking,
   PermissionsAndroid: { checkPermission: async () => false },
   ImagePicker: { launchImageLibrary: jest.fn() },
   RNCDatePicker: createPickerModule(),
@@ -50,3 +52,6 @@ Object.assign(NativeModules, {
   },
   RNShare: { getConstants: () => ({}), open: jest.fn(), isBase64File: async () => true },
 });
+
+// The preset skips React Native's start-up code, which installs this global.
+globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
