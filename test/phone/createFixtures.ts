@@ -39,8 +39,8 @@ export default async function createFixtures() {
 async function findSeedIds(market) {
   const findEventId = async (login, { title }) => {
     const { uid: ownerId } = await market.backend.auth.getUserByEmail(seededEmail(login));
-    const [event] = await market.list('events', { ownerId, title });
-    return event.id;
+    const events = await market.list('events', { ownerId });
+    return events.find(event => event.title === title).id;
   };
   const weddingId = await findEventId('owner', OCCASIONS.wedding);
   const bids = await market.list('bids', { eventId: weddingId });
