@@ -11,6 +11,11 @@ export function daysFrom(first: string, last: string): string[] {
   );
 }
 
+/** The number of calendar days in `timeZone` from one instant to another. */
+export function countDaysBetween(fromMs: number, toMs: number, timeZone: string): number {
+  return (Date.parse(venueDay(toMs, timeZone)) - Date.parse(venueDay(fromMs, timeZone))) / DAY;
+}
+
 export function monthAfter(month: string, count = 1): string {
   const date = new Date(`${month}-01`);
   date.setUTCMonth(date.getUTCMonth() + count);

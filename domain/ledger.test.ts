@@ -72,6 +72,10 @@ test("currencies are never added, and the event's comes first", () => {
   ]);
 });
 
+test('a currency whose only booking was cancelled unpaid has no ledger', () => {
+  expect(ledgersByCurrency([engagement('cancelled', { paidAmount: 0 })], 'USD', NOW)).toEqual([]);
+});
+
 test('a reported problem holds the balance', () => {
   expect(dueOn(engagement('delivered', { problem: OPEN_PROBLEM }), NOW)).toEqual({
     kind: 'balance',

@@ -86,6 +86,7 @@ export function ledgersByCurrency(
   const totals = new Map<string, Ledger>();
   for (const engagement of engagements) {
     const ledger = ledgerOf(engagement, now);
+    if (LEDGER_FIGURES.every(figure => ledger[figure] === 0)) continue;
     const earlier = totals.get(ledger.currency);
     for (const figure of LEDGER_FIGURES) ledger[figure] += earlier?.[figure] ?? 0;
     totals.set(ledger.currency, ledger);

@@ -53,7 +53,9 @@ export function formatSpan(
   const offset = offsetAt(startAt, timeZone);
   const start = startAt + offset;
   const end = endAt + offsetAt(endAt, timeZone);
-  const formatTimeRange = () => preventLineBreaks(`${formatTime(start)} – ${formatTime(end)}`);
+  // A line can always break after the dash, and a no-break space there would indent the next line.
+  const formatTimeRange = () =>
+    [`${formatTime(start)} –`, formatTime(end)].map(preventLineBreaks).join(' ');
   const isOneDay = Math.floor(start / DAY) === Math.floor(end / DAY);
   const span = isOneDay
     ? `${formatDay(start)} · ${formatTimeRange()}`

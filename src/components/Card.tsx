@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type ViewProps } from 'react-native';
+import { PixelRatio, Pressable, View, type ViewProps } from 'react-native';
 import { themedStyles } from '../theme/scheme';
 import { PRESSED, RADIUS, SPACE, TOUCH_TARGET } from '../theme/tokens';
 import { Row } from './Layout';
@@ -25,6 +25,15 @@ export function Card({ title, aside, children, style, ...props }: CardProps) {
       {children}
     </View>
   );
+}
+
+/** The least width of a title at the default text size. */
+const MIN_TITLE_WIDTH = 96;
+
+/** A title in a wrapping row. At large text sizes the pill after it wraps, and its words stay whole. */
+export function TitleColumn({ children }: { children: ReactNode }) {
+  const flexBasis = MIN_TITLE_WIDTH * PixelRatio.getFontScale();
+  return <View style={[useStyles().titles, { flexBasis }]}>{children}</View>;
 }
 
 interface ListCardProps {
@@ -69,7 +78,7 @@ export function ListCard({
         style={({ pressed }) => [styles.head, pressed && PRESSED]}
       >
         {leading}
-        <View style={styles.titles}>
+        <TitleColumn>
           <Text weight="semibold" numberOfLines={2}>
             {title}
           </Text>
@@ -78,7 +87,7 @@ export function ListCard({
               {subtitle}
             </Text>
           ) : null}
-        </View>
+        </TitleColumn>
         {trailing}
       </Pressable>
       {children}
@@ -95,6 +104,13 @@ const useStyles = themedStyles(palette => ({
     boxShadow: `0 1px 3px ${palette.shadow}`,
   },
   row: { gap: SPACE.s },
-  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m, minHeight: TOUCH_TARGET },
-  titles: { flex: 1, gap: 2 },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    gap: SPACE.m,
+    minHeight: TOUCH_TARGET,
+  },
+  titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
 }));

@@ -15,7 +15,10 @@ export function Pill({ label, tone }: { label: string; tone: Tone }) {
   );
 }
 
-export function StatusPill({ status }: { status: Status }) {
+type EventOnlyStatus = 'draft' | 'open' | 'booking' | 'ended';
+
+/** The status of a need, a bid or an engagement. */
+export function StatusPill({ status }: { status: Exclude<Status, EventOnlyStatus> }) {
   const t = useTranslator();
   return <Pill label={t(`common.statuses.${status}`)} tone={STATUS_TONES[status]} />;
 }

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { WhenAndWhere } from '../../domain/model/events';
 import type { Language, Person } from '../../domain/model/people';
-import { formatMoney } from '../../domain/money';
+import { formatMoney, type Money } from '../../domain/money';
 import type { Refusal } from '../../domain/refusals';
 import { DAY, HOUR, MINUTE, type Span } from '../../domain/time';
 import { formatInstant, formatSpan, type TimeStyle } from '../../domain/timeText';
@@ -27,6 +27,10 @@ function formatsFor(language: Language) {
     number: (value: number) => numbers.format(value),
     rating: (value: number) => tenths.format(value),
     money: (minor: number, currency: string) => formatMoney(minor, currency, locale),
+    /** One amount per currency, as "$10.00 + €5.00". Empty if `amounts` is. */
+    totals: (amounts: Money[]) =>
+      amounts.map(({ amount, currency }) => formatMoney(amount, currency, locale)).join(' + '),
+    guestCount: (count: number) => t('common.guestCount', { count, figure: numbers.format(count) }),
     distance: (km: number) =>
       t('common.km', { distance: numbers.format(km < 10 ? km : Math.round(km)) }),
     /** When an event runs, in venue time. */

@@ -34,7 +34,8 @@ export type StackParams = {
   Notifications: undefined;
   Party: { eventId: string };
   Profile: { userId: string };
-  EditProfile: undefined;
+  /** `addService` opens a planner's form with its service fields switched on. */
+  EditProfile: { addService: boolean } | undefined;
   Settings: undefined;
   ChangePassword: undefined;
   VerifyPhone: undefined;

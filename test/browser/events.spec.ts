@@ -170,3 +170,21 @@ test('a planner labels and filters by client, completes an event and duplicates 
   await expect(phone.card(/./)).toHaveText([/Winter staff dinner/, /Completed/]);
   await expect.poll(() => market.list('events', { ownerId: planner.id })).toHaveLength(3);
 });
+
+test('a booked need opens its offers, and has a button for its deposit', async ({
+  market,
+  phoneOf,
+}) => {
+  const { organizer } = await market.booking();
+  const phone = await phoneOf(organizer);
+  await phone.card('Garden party').getByText('Garden party').click();
+  await phone.sees('Pay deposit');
+  await phone.inspect('event-deposit-due');
+
+  await phone.tap(/^Catering/);
+  await expect(phone.role('heading', 'Offer Comparison')).toBeVisible();
+  await phone.back();
+  await phone.tap('Pay deposit');
+
+  await phone.sees('Deposit due');
+});

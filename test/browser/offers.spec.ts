@@ -197,3 +197,15 @@ test('sorting holds beyond the first page, keeps currencies apart and marks a ch
   await expect(phone.card('€5.00')).toContainText('Event changed');
   await expect(phone.button('Accept')).toBeDisabled();
 });
+
+test("an offer shows its provider's Phone verified mark", async ({ market, phoneOf }) => {
+  const [owner, provider] = await Promise.all([market.join('owner'), market.join('vendor')]);
+  await market.db.doc('users', provider.id).update({ phone: '+15125550123' });
+  const event = await market.publish(owner);
+  await market.bid(provider, event.needId);
+  const phone = await phoneOf(owner);
+
+  await phone.tap(/^Review 1 offer/);
+
+  await expect(phone.card(provider.name)).toContainText('Phone verified');
+});

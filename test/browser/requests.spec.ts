@@ -1,3 +1,4 @@
+import { newId } from '../../dev/actors';
 import { placeAt } from '../../domain/geo';
 import { DAY, HOUR, instantToVenueTime } from '../../domain/time';
 import { expect, test } from '../support/browserTest';
@@ -198,9 +199,57 @@ test('requests are filtered and dismissed, and a saved template bids in three ta
   ]);
 });
 
-test('a planner who offers no service is led to their profile', async ({ market, phoneOf }) => {
+test('a quick bid discards the half-typed bid on its request', async ({ market, phoneOf }) => {
+  const { provider } = await arrange(market);
+  const template = { name: 'Buffet', pricing: 'flat', amount: 900_00, currency: 'USD', terms: '' };
+  await provider.call('saveTemplate', { templateId: newId(), ...template });
+  const phone = await phoneOf(provider);
+  await phone.tap(/^Maya and Tom/);
+  await phone.fill({ Price: '12' });
+  await phone.back();
+  await phone.tap('Quick bid');
+  await phone.tap('Submit bid');
+
+  await phone.tap(/^Maya and Tom/);
+  await phone.tap(/^Withdraw bid/);
+  await phone.tap('Withdraw bid');
+  await phone.tap('Bid again');
+
+  await expect(phone.field('Price')).toHaveValue('900');
+});
+
+test('the bid counts follow a bid that is accepted while it is listed', async ({
+  market,
+  phoneOf,
+}) => {
+  const { organizer, provider, event } = await arrange(market);
+  const bid = await market.bid(provider, event.needId);
+  const phone = await phoneOf(provider);
+  await phone.tab('Bookings');
+  await phone.choose('Bids');
+  await expect(phone.role('radio', /^Pending\s*1$/)).toBeVisible();
+
+  await market.accept(organizer, bid);
+
+  await expect(phone.role('radio', /^Accepted\s*1$/)).toBeVisible();
+});
+
+test('a request shows that its booking was cancelled', async ({ market, phoneOf }) => {
+  const { organizer, provider, engagementId } = await market.booking();
+  await organizer.call('cancelEngagement', { engagementId, reason: 'plans_changed', note: '' });
+  const phone = await phoneOf(provider);
+
+  await phone.tap(/^Garden party/);
+
+  await phone.sees(/^Cancelled$/);
+});
+
+test('a planner who offers no service is led to the service fields', async ({
+  market,
+  phoneOf,
+}) => {
   const phone = await phoneOf(await market.join('planner', { service: null }));
   await phone.tab('Requests');
   await phone.tap('Set up my service');
-  await expect(phone.field('Display name')).toHaveValue('Test planner');
+  await expect(phone.field('Service radius')).toBeVisible();
 });

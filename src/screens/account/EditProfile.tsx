@@ -8,7 +8,7 @@ import { providerProfileById } from '../../services/api/profiles';
 import { showToast } from '../../store/toast';
 import { ProfileForm } from './ProfileForm';
 
-export function EditProfile({ navigation }: ScreenProps<'EditProfile'>) {
+export function EditProfile({ navigation, route }: ScreenProps<'EditProfile'>) {
   const { t } = useTranslation();
   const me = useMe();
   // Fixed at opening, so that saving a first service does not swap the form for a loading one.
@@ -18,7 +18,8 @@ export function EditProfile({ navigation }: ScreenProps<'EditProfile'>) {
     showToast(t('account.profile.saved'));
     if (navigation.isFocused()) navigation.goBack();
   };
-  if (!hasService) return <ProfileForm service={null} onSaved={onSaved} />;
+  if (!hasService)
+    return <ProfileForm service={null} addService={route.params?.addService} onSaved={onSaved} />;
   return (
     <Loaded live={service}>{saved => <ProfileForm service={saved} onSaved={onSaved} />}</Loaded>
   );

@@ -19,15 +19,17 @@ import { useProfileForm, type ProfileControl } from './useProfileForm';
 
 interface Props {
   service: ProviderProfile | null;
+  /** Starts with the service fields switched on. */
+  addService?: boolean;
   onSaved?(): void;
   /** Goes under the fields. */
   children?: ReactNode;
 }
 
-export function ProfileForm({ service, onSaved, children }: Props) {
+export function ProfileForm({ service, addService = false, onSaved, children }: Props) {
   const { t } = useTranslation();
   const { role } = useMe();
-  const { form, submit } = useProfileForm(service, onSaved);
+  const { form, submit } = useProfileForm(service, addService, onSaved);
   const { field: offering } = useController({ control: form.control, name: 'offering' });
   return (
     <Screen footer={<ActionButton label={t('common.save')} action={submit} />}>

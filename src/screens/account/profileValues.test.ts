@@ -57,3 +57,12 @@ test.each([
 test('a planner who offers no service is not held to its fields', () => {
   expect(read({ serviceRadiusKm: '' }, { ...band, role: 'planner' })).toBeNull();
 });
+
+test.each(['🎉', '宴'])('a name may have 60 of %s, as on the server', character => {
+  const isValidName = displayName => {
+    const values = { ...valuesOf(band, null, 'es-ES'), displayName };
+    return v.is(profileSchema(values, 'es-ES'), values);
+  };
+  expect(isValidName(character.repeat(60))).toBe(true);
+  expect(isValidName(character.repeat(61))).toBe(false);
+});

@@ -8,9 +8,14 @@ import { useSchemaForm, useSubmit } from '../../hooks/useSchemaForm';
 import { saveProfile } from '../../services/api/users';
 import { currencyIn, profileSchema, valuesOf, type ProfileValues } from './profileValues';
 
-export function useProfileForm(service: ProviderProfile | null, onSaved?: () => void) {
+export function useProfileForm(
+  service: ProviderProfile | null,
+  addService: boolean,
+  onSaved?: () => void,
+) {
   const { locale } = useFormat();
-  const initial = valuesOf(useMe(), service, locale);
+  const savedValues = valuesOf(useMe(), service, locale);
+  const initial = { ...savedValues, offering: savedValues.offering || addService };
   const form = useSchemaForm<ProfileValues, InputOf<'saveProfile'>>({
     initial,
     schema: values => profileSchema(values, locale),

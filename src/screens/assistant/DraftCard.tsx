@@ -8,7 +8,7 @@ import { Fact, Figure } from '../../components/Fact';
 import { Column, Divider } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { useFormat } from '../../hooks/useFormat';
-import { AddNeedTile } from '../events/editor/NeedsCard';
+import { AddNeedTile } from '../events/editor/AddNeedTile';
 import { setDraft } from './conversation';
 import { DraftedNeedRow } from './DraftedNeedRow';
 import { NeedSheet } from './NeedSheet';
@@ -32,9 +32,7 @@ export function DraftCard({ turnId, draft }: { turnId: string; draft: NeedsDraft
   return (
     <Card title={title || t('assistant.draft.title')}>
       {guestCount !== null && (
-        <Fact icon="account-group-outline">
-          {t('events.detail.guests', { count: guestCount, figure: format.number(guestCount) })}
-        </Fact>
+        <Fact icon="account-group-outline">{format.guestCount(guestCount)}</Fact>
       )}
       {budget !== null && (
         <Fact icon="wallet-outline">

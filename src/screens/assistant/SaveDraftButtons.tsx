@@ -6,13 +6,13 @@ import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { MenuRow } from '../../components/Menu';
 import { Sheet } from '../../components/Sheet';
+import { ShowMore } from '../../components/ShowMore';
 import { Text } from '../../components/Text';
 import { Waiting } from '../../components/Waiting';
 import { useFormat } from '../../hooks/useFormat';
 import type { StackParams } from '../../navigation/params';
 import type { EventRow } from '../events/list/eventRows';
 import { useMyEvents } from '../events/list/useMyEvents';
-import { ShowMore } from '../profiles/ShowMore';
 import { createEventPrefill, createNeedsPrefill } from './prefill';
 
 /** Opens the Event Editor with the needs of `draft`, on a new event or on a chosen draft event. */

@@ -31,13 +31,10 @@ export function OccasionCard({ booking: { engagement, side } }: { booking: Booki
   const navigation = useNavigation();
   const format = useFormat();
   const { event, eventId } = engagement;
-  const count = event.guestCount;
   return (
     <Card title={t('bookings.event.title')}>
       <Fact icon="calendar-outline">{format.when(event)}</Fact>
-      <Fact icon="account-group-outline">
-        {t('bookings.event.guests', { count, guests: format.number(count) })}
-      </Fact>
+      <Fact icon="account-group-outline">{format.guestCount(event.guestCount)}</Fact>
       {event.description ? <Text size="small">{event.description}</Text> : null}
       {side === 'organizer' && (
         <Button

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { DAY, venueDay } from '../../../domain/time';
+import { countDaysBetween } from '../../../domain/days';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
@@ -9,12 +9,10 @@ import { SPACE } from '../../theme/tokens';
 
 const RECENT_DAYS = ['chat.today', 'chat.yesterday'] as const;
 
-const dayNumber = (instant: number) => Date.parse(venueDay(instant, deviceTimeZone)) / DAY;
-
 export function DayHeading({ at }: { at: number }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const recent = RECENT_DAYS[dayNumber(useNow()) - dayNumber(at)];
+  const recent = RECENT_DAYS[countDaysBetween(at, useNow(), deviceTimeZone)];
   return (
     <Text
       role="heading"

@@ -7,11 +7,10 @@ import { Column } from '../../components/Layout';
 import { StatusPill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
-import { useLive } from '../../hooks/useLive';
 import { useMe } from '../../hooks/useMe';
-import { engagementById } from '../../services/api/engagements';
 import { themedStyles } from '../../theme/scheme';
 import { PRESSED, SPACE, TOUCH_TARGET } from '../../theme/tokens';
+import { useBidStatus } from '../requests/useBidStatus';
 
 /** The bid that a chat is about, or the booking that it became, as a link. */
 export function Subject({ bid }: { bid: Bid }) {
@@ -21,7 +20,7 @@ export function Subject({ bid }: { bid: Bid }) {
   const format = useFormat();
   const styles = useStyles();
   const booked = bid.status === 'accepted';
-  const engagement = useLive(booked ? engagementById(bid.id) : null).data;
+  const status = useBidStatus(bid);
 
   function open() {
     if (booked) navigation.navigate('EngagementDetail', { engagementId: bid.id });
@@ -46,7 +45,7 @@ export function Subject({ bid }: { bid: Bid }) {
           })}
         </Text>
       </Column>
-      <StatusPill status={(engagement ?? bid).status} />
+      <StatusPill status={status} />
       <Icon name="chevron-right" size={24} />
     </Pressable>
   );

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import type { EventRecords } from '../../../domain/model/events';
+import { combineLive } from '../../hooks/combineLive';
 import { useLive, type Live } from '../../hooks/useLive';
 import { useMe } from '../../hooks/useMe';
 import { bookedForEvent, eventById, needsOfEvent } from '../../services/api/events';
@@ -21,10 +22,5 @@ export function useEventRecords(eventId: string): Live<EventRecords | null> {
     return { event, needs: inOrder, engagements };
   }, [event, needs, engagements]);
 
-  return {
-    data,
-    fresh: parts.every(({ fresh }) => fresh),
-    refusal: parts.find(({ refusal }) => refusal)?.refusal ?? null,
-    retry: () => parts.forEach(({ retry }) => retry()),
-  };
+  return { ...combineLive<unknown[]>(...parts), data };
 }

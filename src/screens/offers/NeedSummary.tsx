@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { PublishedNeed } from '../../../domain/model/events';
-import { Card } from '../../components/Card';
+import { Card, TitleColumn } from '../../components/Card';
 import { Fact } from '../../components/Fact';
 import { IconDisc } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
@@ -16,9 +16,9 @@ export function NeedHeading({ need }: { need: PublishedNeed }) {
   const { category, budgetCap, event, note } = need;
   return (
     <Column>
-      <Row gap="m">
+      <Row gap="m" wrap>
         <IconDisc name={CATEGORY_ICONS[category]} />
-        <Column gap="none" fill>
+        <TitleColumn>
           <Text role="heading" aria-level={2} size="heading">
             {t(`common.categories.${category}`)}
           </Text>
@@ -27,7 +27,7 @@ export function NeedHeading({ need }: { need: PublishedNeed }) {
               ? t('offers.noCap')
               : t('offers.cap', { cap: format.money(budgetCap, event.currency) })}
           </Text>
-        </Column>
+        </TitleColumn>
         {need.status !== 'open' && <StatusPill status={need.status} />}
       </Row>
       {note ? (

@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { Fact } from '../../components/Fact';
 import { Row } from '../../components/Layout';
 import { PersonLink } from '../../components/PersonLink';
+import { PhoneVerifiedMark } from '../../components/PhoneVerifiedMark';
 import { Rating } from '../../components/Rating';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
@@ -28,6 +29,7 @@ export const OfferCard = memo(function OfferCard({ compared, onCompare, ...offer
     <Card role="article">
       <PersonLink person={bid.provider}>
         <Rating of={bid.provider} />
+        {bid.provider.phoneVerified && <PhoneVerifiedMark />}
       </PersonLink>
       <Row spread wrap>
         <Text size="display">{format.money(bid.price, bid.currency)}</Text>

@@ -1,5 +1,5 @@
+import { countDaysBetween } from '../../../domain/days';
 import type { Interest, Listing } from '../../../domain/model/listings';
-import { DAY, venueDay } from '../../../domain/time';
 
 export type Standing = 'ahead' | 'tomorrow' | 'today' | 'now' | 'ended' | 'cancelled' | 'unlisted';
 
@@ -13,8 +13,9 @@ export function standingOf(
   if (endAt <= now) return 'ended';
   if (state === 'unlisted') return state;
   if (startAt <= now) return 'now';
-  const dayOf = (instant: number) => Date.parse(venueDay(instant, place.timeZone)) / DAY;
-  return (['today', 'tomorrow'] as const)[dayOf(startAt) - dayOf(now)] ?? 'ahead';
+  return (
+    (['today', 'tomorrow'] as const)[countDaysBetween(now, startAt, place.timeZone)] ?? 'ahead'
+  );
 }
 
 /** Whether there is no longer an event to go to. */

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { balanceOf } from '../../../domain/money';
 import { hasOpenProblem } from '../../../domain/workflow';
-import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { Caption } from '../../components/Menu';
+import { ShowMore } from '../../components/ShowMore';
 import { useFormat } from '../../hooks/useFormat';
 import { useMe } from '../../hooks/useMe';
 import { usePaged } from '../../hooks/usePaged';
@@ -18,12 +18,12 @@ export function UnpaidBalances() {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { data, hasMore, loadMore } = usePaged(unpaidBalances(useMe().id), AT_FIRST);
-  if (!data?.length) return null;
+  const balances = usePaged(unpaidBalances(useMe().id), AT_FIRST);
+  if (!balances.data?.length) return null;
   return (
     <>
       <Caption>{t('payments.earnings.unpaid')}</Caption>
-      {data.map(engagement => (
+      {balances.data.map(engagement => (
         <ListCard
           key={engagement.id}
           title={engagement.event.title}
@@ -37,7 +37,7 @@ export function UnpaidBalances() {
           />
         </ListCard>
       ))}
-      {hasMore && <Button kind="plain" label={t('payments.earnings.more')} onPress={loadMore} />}
+      <ShowMore list={balances} label={t('payments.earnings.more')} />
     </>
   );
 }

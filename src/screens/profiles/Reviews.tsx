@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import type { Profile } from '../../../domain/model/people';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Layout';
+import { ShowMore } from '../../components/ShowMore';
 import { Text } from '../../components/Text';
 import { Waiting } from '../../components/Waiting';
 import { usePaged } from '../../hooks/usePaged';
 import { reviewsAbout } from '../../services/api/reviews';
 import { ReviewCard } from '../bookings/ReviewCard';
-import { ShowMore } from './ShowMore';
 
 const FIRST_SHOWN = 5;
 

@@ -6,7 +6,7 @@ import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Divider, Row } from '../../components/Layout';
-import { Pill } from '../../components/Pill';
+import { PhoneVerifiedMark } from '../../components/PhoneVerifiedMark';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 
@@ -24,11 +24,7 @@ export function Summary({ profile }: { profile: Profile }) {
           <Text size="small" colour="quiet">
             {t(`common.roles.${profile.role}`)}
           </Text>
-          {profile.phoneVerified && (
-            <Row>
-              <Pill tone="success" label={t('profiles.phoneVerified')} />
-            </Row>
-          )}
+          {profile.phoneVerified && <PhoneVerifiedMark />}
         </Column>
       </Row>
       {profile.role !== 'seeker' && <TrackRecord profile={profile} />}

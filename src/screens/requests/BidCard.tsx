@@ -12,6 +12,7 @@ import { PriceHistory } from './PriceHistory';
 import { CoverMark, PriceMark } from './RequestFacts';
 import { SeenFact } from './SeenFact';
 import { TemplateSheet } from './templates/TemplateSheet';
+import { useBidStatus } from './useBidStatus';
 
 export interface StatedBidProps {
   request: Match;
@@ -23,9 +24,10 @@ export interface StatedBidProps {
 export function BidCard({ request, bid }: { request: Match; bid: Bid }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const status = useBidStatus(bid);
   const available = { startAt: bid.availableFrom, endAt: bid.availableTo };
   return (
-    <Card title={t('requests.bid.title')} aside={<StatusPill status={bid.status} />}>
+    <Card title={t('requests.bid.title')} aside={<StatusPill status={status} />}>
       <Text size="display">{format.money(bid.price, bid.currency)}</Text>
       <Fact icon="calendar-star">{request.event.title}</Fact>
       <Fact icon="clock-outline">{format.span(available, request.event.place.timeZone)}</Fact>

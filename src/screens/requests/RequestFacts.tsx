@@ -12,10 +12,7 @@ export function useRequestWords({ event, distanceKm }: Match) {
   const t = useTranslator();
   const format = useFormat();
   return {
-    guests: t('requests.guests', {
-      count: event.guestCount,
-      guests: format.number(event.guestCount),
-    }),
+    guests: format.guestCount(event.guestCount),
     distance:
       distanceKm === 0
         ? t('requests.inTown')

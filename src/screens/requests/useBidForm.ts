@@ -13,7 +13,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useSchemaForm, useSubmit } from '../../hooks/useSchemaForm';
 import { reviseBid, submitBid } from '../../services/api/bids';
 import { newId } from '../../services/api/call';
-import { recall } from '../../store/remembered';
+import { forget, recall } from '../../store/remembered';
 import { showToast } from '../../store/toast';
 import type { OpenedRequest } from './useRequest';
 
@@ -22,6 +22,8 @@ export type BidForm = ReturnType<typeof useBidForm>;
 
 const keyOf = ({ request, bid }: OpenedRequest) =>
   `bid/${bid?.status === 'pending' ? bid.id : request.needId}`;
+
+export const forgetUnsentBid = (opened: OpenedRequest) => forget(keyOf(opened));
 
 export const hasUnsentBid = (opened: OpenedRequest) => recall(keyOf(opened)) !== undefined;
 

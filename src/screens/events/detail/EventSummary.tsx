@@ -8,20 +8,20 @@ import { Card } from '../../../components/Card';
 import { Fact } from '../../../components/Fact';
 import { Column, Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
-import { Pill, StatusPill } from '../../../components/Pill';
+import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
+import { EventStatusPill } from '../EventStatusPill';
 
 export function EventSummary({ event, now }: { event: Event; now: number }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const { guestCount, budget, client, interestCount, cancellation } = event;
-  const counted = (count: number) => ({ count, figure: format.number(count) });
   return (
     <Card>
       <Row wrap>
-        <StatusPill status={shownStatusOf(event, now)} />
+        <EventStatusPill status={shownStatusOf(event, now)} />
         <Pill label={t(`events.visibility.${event.visibility}`)} tone="quiet" />
       </Row>
       <Text role="heading" aria-level={2} size="title">
@@ -38,7 +38,7 @@ export function EventSummary({ event, now }: { event: Event; now: number }) {
       <Column>
         <Fact icon="calendar-outline">{format.span(event, event.timeZone)}</Fact>
         {event.place && <Fact icon="map-marker-outline">{event.place.city}</Fact>}
-        <Fact icon="account-group-outline">{t('events.detail.guests', counted(guestCount))}</Fact>
+        <Fact icon="account-group-outline">{format.guestCount(guestCount)}</Fact>
         {budget !== null && (
           <Fact icon="wallet-outline">
             {t('events.detail.budget', { amount: format.money(budget, event.currency) })}
@@ -48,7 +48,12 @@ export function EventSummary({ event, now }: { event: Event; now: number }) {
           <Fact icon="account-tie-outline">{t('events.forClient', { client })}</Fact>
         )}
         {event.visibility === 'public' && event.status !== 'draft' && (
-          <Fact icon="heart-outline">{t('events.detail.interested', counted(interestCount))}</Fact>
+          <Fact icon="heart-outline">
+            {t('events.detail.interested', {
+              count: interestCount,
+              figure: format.number(interestCount),
+            })}
+          </Fact>
         )}
       </Column>
       {event.description !== '' && <Text colour="quiet">{event.description}</Text>}

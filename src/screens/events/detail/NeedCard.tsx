@@ -12,6 +12,7 @@ import { Pill, StatusPill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { CATEGORY_ICONS } from '../../../theme/symbols';
+import { NeedBooking } from './NeedBooking';
 
 interface Props {
   need: Need;
@@ -28,9 +29,8 @@ export function NeedCard({ need, event, booking, takesBids, onCloseNeed }: Props
   const { category, note, budgetCap, bidCount } = need;
   const isDraft = event.status === 'draft';
 
-  const open = () => {
+  const openNeed = () => {
     if (isDraft) navigation.navigate('EventEditor', { eventId: event.id });
-    else if (booking) navigation.navigate('EngagementDetail', { engagementId: booking.id });
     else navigation.navigate('Offers', { needId: need.id });
   };
   const pill = takesBids ? (
@@ -47,14 +47,14 @@ export function NeedCard({ need, event, booking, takesBids, onCloseNeed }: Props
       title={t(`common.categories.${category}`)}
       leading={<IconDisc name={CATEGORY_ICONS[category]} />}
       trailing={!isDraft && pill}
-      onPress={open}
+      onPress={openNeed}
     >
       {note !== '' && (
         <Text size="small" colour="quiet">
           {note}
         </Text>
       )}
-      {booking && <Booking engagement={booking} />}
+      {booking && <NeedBooking engagement={booking} />}
       {!booking && budgetCap !== null && (
         <Fact icon="cash">
           {t('events.need.cap', { amount: format.money(budgetCap, event.currency) })}
@@ -65,7 +65,7 @@ export function NeedCard({ need, event, booking, takesBids, onCloseNeed }: Props
           <Reach need={need} city={event.place?.city} />
           <Row wrap>
             {bidCount > 0 && (
-              <Button compact kind="outlined" label={t('events.need.compare')} onPress={open} />
+              <Button compact kind="outlined" label={t('events.need.compare')} onPress={openNeed} />
             )}
             <Button compact kind="plain" label={t('events.need.close')} onPress={onCloseNeed} />
           </Row>
@@ -85,25 +85,5 @@ function Reach({ need: { reach, budgetCap }, city }: { need: Need; city?: string
     <Fact icon="send-outline">
       {reach === null ? t('events.need.matching') : t('events.need.reach', { count: reach })}
     </Fact>
-  );
-}
-
-function Booking({ engagement }: { engagement: Engagement }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  return (
-    <>
-      <Row spread wrap>
-        <Text weight="medium">{format.name(engagement.provider)}</Text>
-        <Text size="heading" weight="bold">
-          {format.money(engagement.price, engagement.currency)}
-        </Text>
-      </Row>
-      {engagement.reconfirmFrom && (
-        <Fact icon="calendar-question" tone="warning">
-          {t('events.need.reconfirming')}
-        </Fact>
-      )}
-    </>
   );
 }

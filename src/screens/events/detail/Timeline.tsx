@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TimelineEntry } from '../../../../domain/model/events';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { ShowMore } from '../../../components/ShowMore';
 import { Text } from '../../../components/Text';
 import { Waiting } from '../../../components/Waiting';
 import { useFormat } from '../../../hooks/useFormat';
@@ -26,13 +26,8 @@ export function Timeline({ eventId }: { eventId: string }) {
           <Step key={entry.id} entry={entry} last={index === length - 1} />
         ))}
       </View>
-      {steps.hasMore && steps.data.at(-1)?.kind !== 'published' && (
-        <Button
-          kind="plain"
-          needsConnection
-          label={t('events.timeline.earlier')}
-          onPress={steps.loadMore}
-        />
+      {steps.data.at(-1)?.kind !== 'published' && (
+        <ShowMore list={steps} label={t('events.timeline.earlier')} />
       )}
     </Card>
   );

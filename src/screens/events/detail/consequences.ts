@@ -21,7 +21,7 @@ export function cancellingMeans({ needs, engagements }: EventRecords, voice: Voi
   const undelivered = engagements.filter(isUndelivered);
   const count = engagements.length - undelivered.length;
   return prose(
-    windingUp(needs, undelivered, voice),
+    describeCancellations(needs, undelivered, voice),
     count > 0 && voice.t('events.ending.deliveredStay', { count }),
     voice.t('events.ending.final'),
   );
@@ -34,19 +34,21 @@ export function completingMeans({ needs, engagements }: EventRecords, voice: Voi
   return prose(
     count > 0 && voice.t('events.ending.completes', { count }),
     needs.some(({ status }) => status === 'open') && voice.t('events.ending.needsClose'),
-    windingUp(needs, lapsing, voice),
+    describeCancellations(needs, lapsing, voice),
     voice.t('events.ending.final'),
   );
 }
 
-function windingUp(needs: Need[], cancelled: Engagement[], { t, format }: Voice) {
-  const refundOf = (engagements: Engagement[]) =>
-    totalsOf(engagements.map(booked => ({ amount: settledOn(booked), currency: booked.currency })))
-      .filter(({ amount }) => amount > 0)
-      .map(({ amount, currency }) => format.money(amount, currency))
-      .join(' + ');
-  const refund = refundOf(cancelled);
-  const held = refundOf(
+function describeCancellations(needs: Need[], cancelled: Engagement[], { t, format }: Voice) {
+  function formatRefund(engagements: Engagement[]) {
+    const amounts = engagements.map(engagement => ({
+      amount: settledOn(engagement),
+      currency: engagement.currency,
+    }));
+    return format.totals(totalsOf(amounts).filter(({ amount }) => amount > 0));
+  }
+  const refund = formatRefund(cancelled);
+  const held = formatRefund(
     cancelled.filter(late => isLateCancellation(late, 'organizer', Date.now())),
   );
   const bids = pendingBidsOn(needs);

@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Loaded } from '../../../components/Screen';
 import type { ScreenProps } from '../../../navigation/params';
 import { newId } from '../../../services/api/call';
-import { useRemembered } from '../../../store/remembered';
 import { formKeyOf } from '../draftQueue';
 import { EventForm } from './EventForm';
+import { findUnfinishedEventId, getNewEventFormKey } from './newEventForm';
 import { useOpeningPlan } from './useOpeningPlan';
 import type { Subject } from './usePlanForm';
-
-const NEW_FORM = 'newEvent/';
 
 type Prefilled = Pick<Subject, 'prefill'>;
 
@@ -23,21 +21,15 @@ export function EventEditor({ route: { params } }: ScreenProps<'EventEditor'>) {
   );
 }
 
-/** The id of the latest new event that was left half typed. */
-function unfinishedId() {
-  const keys = Object.entries(useRemembered.getState()).flatMap(([key, values]) =>
-    values && key.startsWith(NEW_FORM) ? [key] : [],
-  );
-  return keys.at(-1)?.slice(NEW_FORM.length);
-}
-
 /** Its id is remembered with its text, so publishing again after a restart makes no second event. */
 function NewEvent({ prefill }: Prefilled) {
-  const [eventId, setEventId] = useState(() => (prefill ? newId() : (unfinishedId() ?? newId())));
+  const [eventId, setEventId] = useState(() =>
+    prefill ? newId() : (findUnfinishedEventId() ?? newId()),
+  );
   return (
     <EventForm
       key={eventId}
-      subject={{ eventId, formKey: NEW_FORM + eventId, prefill }}
+      subject={{ eventId, formKey: getNewEventFormKey(eventId), prefill }}
       onStartOver={() => setEventId(newId())}
     />
   );

@@ -1,21 +1,17 @@
-import { Fragment, useState } from 'react';
+import { Fragment } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable } from 'react-native';
 import { EVENT_LIMITS } from '../../../../domain/actions/events';
 import { needKeyOf, type Need } from '../../../../domain/model/events';
 import { refusalOfRule } from '../../../../domain/refusals';
 import type { Category } from '../../../../domain/roles';
 import { Card } from '../../../components/Card';
 import { Field } from '../../../components/form/Field';
-import { Icon } from '../../../components/Icon';
 import { Divider } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { newId } from '../../../services/api/call';
-import { themedStyles } from '../../../theme/scheme';
-import { CONTROL_HEIGHT, PRESSED, RADIUS, SPACE } from '../../../theme/tokens';
-import { CategorySheet } from './CategorySheet';
+import { AddNeedTile } from './AddNeedTile';
 import { NeedFields } from './NeedFields';
 import type { PlanForm } from './usePlanForm';
 
@@ -61,43 +57,3 @@ export function NeedsCard({ form, stored }: Pick<PlanForm, 'form'> & { stored: N
     </Card>
   );
 }
-
-export function AddNeedTile({ onAdd }: { onAdd(category: Category): void }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const [choosing, setChoosing] = useState(false);
-  const choose = () => {
-    Keyboard.dismiss();
-    setChoosing(true);
-  };
-  return (
-    <>
-      <Pressable
-        role="button"
-        onPress={choose}
-        style={({ pressed }) => [styles.tile, pressed && PRESSED]}
-      >
-        <Icon name="plus" colour="primary" />
-        <Text weight="semibold" colour="primary">
-          {t('events.editor.addNeed')}
-        </Text>
-      </Pressable>
-      {choosing && <CategorySheet onChoose={onAdd} onClose={() => setChoosing(false)} />}
-    </>
-  );
-}
-
-const useStyles = themedStyles(palette => ({
-  tile: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.s,
-    minHeight: CONTROL_HEIGHT,
-    padding: SPACE.l,
-    borderRadius: RADIUS.card,
-    borderWidth: 1.5,
-    borderStyle: 'dashed',
-    borderColor: palette.primary,
-  },
-}));

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Event } from '../../../../domain/model/events';
-import { Button } from '../../../components/Button';
 import { PickerBox } from '../../../components/form/PickerBox';
 import { MenuRow } from '../../../components/Menu';
 import { Sheet } from '../../../components/Sheet';
+import { ShowMore } from '../../../components/ShowMore';
 import { Text } from '../../../components/Text';
 import { Waiting } from '../../../components/Waiting';
 import { useMe } from '../../../hooks/useMe';
@@ -58,14 +58,7 @@ function Clients({ value, onChange }: Props) {
       ))}
       {!events.data && <Waiting live={events} />}
       {events.data?.length === 0 && <Text colour="quiet">{t('events.list.noClients')}</Text>}
-      {events.hasMore && (
-        <Button
-          kind="plain"
-          needsConnection
-          label={t('events.list.moreClients')}
-          onPress={events.loadMore}
-        />
-      )}
+      <ShowMore list={events} label={t('events.list.moreClients')} />
     </>
   );
 }

@@ -5,9 +5,9 @@ import { isOngoing } from '../../../../domain/eventStatus';
 import { ListCard } from '../../../components/Card';
 import { Fact, FoldedAddress } from '../../../components/Fact';
 import { Meter } from '../../../components/Meter';
-import { StatusPill } from '../../../components/Pill';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTranslator } from '../../../hooks/useTranslator';
+import { EventStatusPill } from '../EventStatusPill';
 import type { EventRow } from './eventRows';
 
 export const EventCard = memo(function EventCard({ event }: { event: EventRow }) {
@@ -20,7 +20,7 @@ export const EventCard = memo(function EventCard({ event }: { event: EventRow })
     <ListCard
       title={event.title}
       subtitle={event.client && t('events.forClient', { client: event.client })}
-      trailing={<StatusPill status={shownStatusOf(event, now)} />}
+      trailing={<EventStatusPill status={shownStatusOf(event, now)} />}
       onPress={() =>
         navigation.navigate(isDraft ? 'EventEditor' : 'EventDetail', { eventId: event.id })
       }

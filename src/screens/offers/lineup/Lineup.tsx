@@ -4,12 +4,12 @@ import type { Bid } from '../../../../domain/model/bids';
 import { Blank } from '../../../components/Blank';
 import { PagedList } from '../../../components/PagedList';
 import { Loaded, Screen } from '../../../components/Screen';
+import { combineLive } from '../../../hooks/combineLive';
 import { useLive, type Live } from '../../../hooks/useLive';
 import { useMe } from '../../../hooks/useMe';
 import type { ScreenProps } from '../../../navigation/params';
 import { bookedForEvent, eventById, needsOfEvent } from '../../../services/api/events';
 import { pendingOffersOfEvent } from '../../../services/api/offers';
-import { together } from '../together';
 import { useMarkSeen } from '../useMarkSeen';
 import { BookDialog } from './BookDialog';
 import { shownOffers, SpotCard } from './SpotCard';
@@ -26,7 +26,7 @@ export function Lineup({
   },
 }: ScreenProps<'Lineup'>) {
   const { id } = useMe();
-  const live = together<Records>(
+  const live = combineLive<Records>(
     useLive(eventById(eventId)),
     useLive(needsOfEvent(id, eventId)),
     useLive(pendingOffersOfEvent(id, eventId)),

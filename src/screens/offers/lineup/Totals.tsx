@@ -18,17 +18,15 @@ interface Props {
 export function Totals({ picks, booked = [], currency }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const worded = (totals: Money[]) =>
-    totals.map(total => format.money(total.amount, total.currency)).join(' + ') ||
-    format.money(0, currency);
+  const formatTotals = (totals: Money[]) => format.totals(totals) || format.money(0, currency);
   return (
     <Column gap="none">
       <Figure
         strong
         label={t(booked.length > 0 ? 'lineup.totalWithBooked' : 'lineup.total')}
-        value={worded(pricesOf([...booked, ...picks]))}
+        value={formatTotals(pricesOf([...booked, ...picks]))}
       />
-      <Figure label={t('lineup.deposits')} value={worded(depositsOf(picks))} />
+      <Figure label={t('lineup.deposits')} value={formatTotals(depositsOf(picks))} />
     </Column>
   );
 }

@@ -1,7 +1,7 @@
 import type { Bid } from '../../../../domain/model/bids';
+import { combineLive } from '../../../hooks/combineLive';
 import { useLive } from '../../../hooks/useLive';
 import { bidById } from '../../../services/api/bids';
-import { together } from '../together';
 import { useNeed } from '../useNeed';
 
 const useBid = (bidId: string | undefined) => useLive(bidId ? bidById(bidId) : null);
@@ -10,5 +10,5 @@ const useBid = (bidId: string | undefined) => useLive(bidId ? bidById(bidId) : n
 export function useCompared(needId: string, bidIds: string[]) {
   const need = useNeed(needId);
   const offers = [useBid(bidIds[0]), useBid(bidIds[1]), useBid(bidIds[2])];
-  return together(need, together<Bid[]>(...offers.slice(0, bidIds.length)));
+  return combineLive(need, combineLive<Bid[]>(...offers.slice(0, bidIds.length)));
 }

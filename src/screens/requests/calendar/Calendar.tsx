@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { ProviderProfile, ProviderSettings } from '../../../../domain/model/providers';
 import { ActionButton } from '../../../components/ActionButton';
 import { Screen } from '../../../components/Screen';
-import { WithService } from '../ProvidersOnly';
+import { WithService } from '../WithService';
 import { ChosenDays } from './ChosenDays';
 import { MonthGrid } from './MonthGrid';
 import { useCalendar } from './useCalendar';

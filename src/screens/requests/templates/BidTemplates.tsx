@@ -12,7 +12,7 @@ import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
 import { deleteTemplate } from '../../../services/api/providerSettings';
-import { WithService } from '../ProvidersOnly';
+import { WithService } from '../WithService';
 import { TemplateSheet } from './TemplateSheet';
 import type { TemplateSource } from './useTemplateForm';
 

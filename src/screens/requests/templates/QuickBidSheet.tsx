@@ -16,6 +16,7 @@ import { submitBid } from '../../../services/api/bids';
 import { newId } from '../../../services/api/call';
 import { showToast } from '../../../store/toast';
 import { ClashMark, CoverMark, PriceMark } from '../RequestFacts';
+import { forgetUnsentBid } from '../useBidForm';
 
 interface Props {
   request: Match;
@@ -35,6 +36,7 @@ export function QuickBidSheet({ request, clash, templates, onClose }: Props) {
   const offer = template && offerFromTemplate(template, event);
   const submit = useAction(async () => {
     await submitBid({ ...offer!, bidId, needId, eventRevision: event.revision });
+    forgetUnsentBid({ request, bid: null });
     showToast(t('requests.toasts.sent'));
     onClose();
   });

@@ -1,6 +1,6 @@
-import { Button } from '../../components/Button';
-import { StaleNotice } from '../../components/Waiting';
-import type { Paged } from '../../hooks/usePaged';
+import type { Paged } from '../hooks/usePaged';
+import { Button } from './Button';
+import { StaleNotice } from './Waiting';
 
 /** Ends a list that has more of the page below it, and so cannot grow by scrolling. */
 export function ShowMore({ list, label }: { list: Paged<unknown>; label: string }) {
