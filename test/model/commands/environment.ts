@@ -23,7 +23,11 @@ const defineOperatorCommand = (name, weight, listDocuments) => ({
 
 const defineClockCommand = (weight, listInstants) => ({
   weight,
-  listTargets: (state, now) => listInstants(state, now).filter(instant => instant > now),
+  // Jobs have random ids, so their instants are sorted to make a seed reproducible.
+  listTargets: (state, now) =>
+    listInstants(state, now)
+      .filter(instant => instant > now)
+      .sort((a, b) => a - b),
   run(instant, simulation) {
     simulation.now = instant;
   },
