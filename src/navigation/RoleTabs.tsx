@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
+import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary';
 import { useMe } from '../hooks/useMe';
 import { useUnread } from '../hooks/useUnread';
 import type { TextKey } from '../i18n';
@@ -38,6 +39,7 @@ export function RoleTabs() {
   useLinkNavigation();
   return (
     <Tabs.Navigator
+      screenLayout={ScreenErrorBoundary}
       screenOptions={{
         // Both bars have a fixed height, which would clip large system text.
         headerTitleAllowFontScaling: false,

@@ -4,6 +4,7 @@ import { useMemo, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Screen } from '../components/Screen';
+import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary';
 import { Waiting } from '../components/Waiting';
 import { useLive } from '../hooks/useLive';
 import { MeContext } from '../hooks/useMe';
@@ -55,6 +56,7 @@ export function RootStack() {
     <MeContext value={me}>
       <NavigationContainer theme={theme} linking={linking}>
         <Stack.Navigator
+          screenLayout={ScreenErrorBoundary}
           screenOptions={{
             headerBackButtonDisplayMode: 'minimal',
             headerTitleStyle: HEADER_TITLE_STYLE,
