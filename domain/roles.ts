@@ -22,7 +22,7 @@ export const CATEGORIES = [
 export type Category = (typeof CATEGORIES)[number];
 
 export const ORGANIZERS: readonly Role[] = ['owner', 'planner'];
-export const PROVIDERS: readonly Role[] = ['performer', 'vendor', 'venue', 'influencer'];
+const PROVIDERS: readonly Role[] = ['performer', 'vendor', 'venue', 'influencer'];
 export const BIDDERS: readonly Role[] = [...PROVIDERS, 'planner'];
 /** Everyone who can be a party to an engagement. */
 export const TRADERS: readonly Role[] = [...ORGANIZERS, ...PROVIDERS];

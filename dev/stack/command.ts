@@ -7,7 +7,7 @@ let stopping: Promise<never> | undefined;
 /** Registers something to undo when the command ends, however it ends. */
 export const onStop = (stop: Stop) => void stops.unshift(stop);
 
-export function finish(code: number): Promise<never> {
+function finish(code: number): Promise<never> {
   stopping ??= (async () => {
     for (const stop of stops) await stop();
     process.exit(code);

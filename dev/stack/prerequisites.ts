@@ -6,7 +6,7 @@ import type { Ports } from './ports';
 /** A problem that one line explains, with no stack trace. */
 export class SetupError extends Error {}
 
-export function findProgram(...names: string[]): string | undefined {
+function findProgram(...names: string[]): string | undefined {
   const folders = (process.env.PATH ?? '').split(path.delimiter);
   return names.flatMap(name => folders.map(folder => path.join(folder, name))).find(existsSync);
 }

@@ -40,7 +40,7 @@ export interface PriceTurn {
   at: number;
 }
 
-export const HISTORY_MAX = 20;
+const HISTORY_MAX = 20;
 
 /** A history with one more turn. A long one keeps the opening bid and the latest turns. */
 export function withTurn(history: PriceTurn[], turn: PriceTurn): PriceTurn[] {

@@ -9,7 +9,7 @@ const sortEntries = memoize(
 );
 
 /** An immutable copy of a database: document data by collection id and document id. */
-export class State {
+class State {
   constructor(readonly collections = {}) {}
 
   get(collectionId, documentId) {
@@ -65,7 +65,7 @@ for (const method of ['create', 'set', 'update', 'delete']) {
 }
 
 /** Mirrors an initially empty database by reading only the documents that this process wrote. */
-export class StateMirror {
+class StateMirror {
   state = new State();
   dirtyPaths = new Set();
 

@@ -1,6 +1,6 @@
 import { runDueJobs } from '../../functions/src/jobs/runJobs';
 
-export class InjectedFault extends Error {}
+class InjectedFault extends Error {}
 
 /**
  * Makes one method of an adapter fail a number of `times`. With `when: 'after'` the service does
