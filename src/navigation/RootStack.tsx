@@ -37,7 +37,9 @@ export function RootStack() {
   const theme = useMemo(() => navigationTheme(scheme), [scheme]);
   const accountId = useSession(state => state.accountId);
   const signingUp = useSignUpForm(state => state.open);
-  const account = useLive(accountId ? userById(accountId) : null);
+  // The listener attaches after sign-up has written the account, so the two do not race.
+  const isCreatingAccount = useSignUpForm(state => state.isSubmitting);
+  const account = useLive(accountId && !isCreatingAccount ? userById(accountId) : null);
   useLanguageInStep(account.data ?? null);
   useLinkListener();
 

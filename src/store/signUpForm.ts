@@ -1,4 +1,4 @@
 import { create } from 'zustand';
 
-/** Whether the sign-up form is on screen. */
-export const useSignUpForm = create(() => ({ open: false }));
+/** Whether the sign-up form is on screen, and whether its request is in flight. */
+export const useSignUpForm = create(() => ({ open: false, isSubmitting: false }));

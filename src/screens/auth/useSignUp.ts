@@ -47,5 +47,10 @@ export function useSignUp() {
       throw error;
     }
   });
+  useEffect(() => {
+    useSignUpForm.setState({ isSubmitting: submit.busy });
+    return () => useSignUpForm.setState({ isSubmitting: false });
+  }, [submit.busy]);
+
   return { control: form.control, submit, resuming };
 }
