@@ -21,7 +21,7 @@ const extensions = [
 ];
 const moduleTypes = { '.js': 'jsx' } as const;
 
-export function viteConfig(
+function createViteConfig(
   mode: 'development' | 'production',
   ports: Ports,
   outDir?: string,
@@ -54,7 +54,7 @@ export function viteConfig(
 export async function serveSource(ports: Ports, host: string): Promise<void> {
   const { createServer } = await import('vite');
   const server = await createServer({
-    ...viteConfig('development', ports),
+    ...createViteConfig('development', ports),
     server: { host, port: ports.web, strictPort: true },
   });
   onStop(() => server.close());
@@ -64,7 +64,7 @@ export async function serveSource(ports: Ports, host: string): Promise<void> {
 /** Builds the page in `root` for production and serves it on a free port. Resolves to its URL. */
 export async function serveBuild(ports: Ports, outDir: string, root = APP_ROOT): Promise<string> {
   const { build, preview } = await import('vite');
-  const config = { ...viteConfig('production', ports, outDir), root };
+  const config = { ...createViteConfig('production', ports, outDir), root };
   await build(config);
   const server = await preview({
     ...config,

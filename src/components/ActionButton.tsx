@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Action } from '../hooks/useAction';
+import { useTranslator } from '../hooks/useTranslator';
 import { isPassing } from '../services/api/failures';
 import { Button } from './Button';
 import { RefusalNotice } from './Notice';
@@ -9,7 +9,7 @@ type Props = Omit<ComponentProps<typeof Button>, 'onPress' | 'busy'> & { action:
 
 /** A button for something that the server does. It shows the wait and any refusal, and turns into the retry. */
 export function ActionButton({ action: { run, busy, refusal }, label, ...button }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const retries = refusal && (isPassing(refusal) || refusal.code === 'unexpected');
   return (
     <>

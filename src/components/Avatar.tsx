@@ -20,10 +20,7 @@ function initialsOf(name: string): string {
 export function Avatar({ person, size = 48 }: { person: Person; size?: keyof typeof TEXT_SIZES }) {
   const initials = person.deleted ? '' : initialsOf(person.displayName);
   return (
-    <View
-      aria-hidden
-      style={[useStyles().disc, { width: size, height: size, borderRadius: size / 2 }]}
-    >
+    <View aria-hidden style={[useStyles().disc, sizes[size]]}>
       {initials ? (
         <Text size={TEXT_SIZES[size]} weight="semibold" colour="onFill" allowFontScaling={false}>
           {initials}
@@ -37,6 +34,13 @@ export function Avatar({ person, size = 48 }: { person: Person; size?: keyof typ
     </View>
   );
 }
+
+const sizes = StyleSheet.create({
+  32: { width: 32, height: 32, borderRadius: 16 },
+  48: { width: 48, height: 48, borderRadius: 24 },
+  60: { width: 60, height: 60, borderRadius: 30 },
+  96: { width: 96, height: 96, borderRadius: 48 },
+});
 
 const useStyles = themedStyles(palette => ({
   disc: {

@@ -32,8 +32,9 @@ const MIN_TITLE_WIDTH = 96;
 
 /** A title in a wrapping row. At large text sizes the pill after it wraps, and its words stay whole. */
 export function TitleColumn({ children }: { children: ReactNode }) {
-  const flexBasis = MIN_TITLE_WIDTH * PixelRatio.getFontScale();
-  return <View style={[useStyles().titles, { flexBasis }]}>{children}</View>;
+  const fontScale = PixelRatio.getFontScale();
+  const scaledWidth = fontScale !== 1 && { flexBasis: MIN_TITLE_WIDTH * fontScale };
+  return <View style={[useStyles().titles, scaledWidth]}>{children}</View>;
 }
 
 interface ListCardProps {
@@ -112,5 +113,5 @@ const useStyles = themedStyles(palette => ({
     gap: SPACE.m,
     minHeight: TOUCH_TARGET,
   },
-  titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH, gap: 2 },
 }));

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../hooks/useAction';
+import { useTranslator } from '../hooks/useTranslator';
 import { themedStyles } from '../theme/scheme';
 import type { IconName } from '../theme/symbols';
 import { RADIUS, SPACE } from '../theme/tokens';
@@ -39,7 +39,7 @@ export function Dialog({
   children,
   ...props
 }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const confirm = useAction(async () => {

@@ -1,9 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { Refusal } from '../../domain/refusals';
 import { useFormat } from '../hooks/useFormat';
 import { useServices } from '../hooks/useServices';
+import { useTranslator } from '../hooks/useTranslator';
 import { usePalette } from '../theme/scheme';
 import type { IconName } from '../theme/symbols';
 import { RADIUS, SPACE, tintOf } from '../theme/tokens';
@@ -57,7 +57,7 @@ export function Notice({ text, title, tone = 'primary', icon = ICONS[tone], chil
 
 /** Why something failed, with the way forward. It shows nothing while there is no refusal. */
 export function RefusalNotice({ refusal, onRetry }: { refusal: Refusal | null; onRetry?(): void }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   const { device } = useServices();
   if (!refusal) return null;

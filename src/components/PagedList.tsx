@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import type { Paged } from '../hooks/usePaged';
+import { useTranslator } from '../hooks/useTranslator';
 import { usePalette } from '../theme/scheme';
 import { SPACE } from '../theme/tokens';
 import { Column } from './Layout';
@@ -27,7 +27,7 @@ export function PagedList<Row extends { id: string }>({
   rowsPerScreen = 6,
   onViewableItemsChanged,
 }: Props<Row>) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const palette = usePalette();
   const stale = list.data && list.refusal && list.refusal.code !== 'offline';
   return (

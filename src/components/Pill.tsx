@@ -1,15 +1,13 @@
-import { StyleSheet } from 'react-native';
 import { useTranslator } from '../hooks/useTranslator';
-import { usePalette } from '../theme/scheme';
+import { mapStyles, themedStyles } from '../theme/scheme';
 import { STATUS_TONES, type Status } from '../theme/symbols';
 import { RADIUS, SPACE, tintOf, type Tone } from '../theme/tokens';
 import { Text } from './Text';
 
 /** Coloured text on its own tint. It keeps its contrast on a card only. Put it in a row. */
 export function Pill({ label, tone }: { label: string; tone: Tone }) {
-  const backgroundColor = tintOf(usePalette()[tone]);
   return (
-    <Text size="caption" weight="semibold" colour={tone} style={[styles.pill, { backgroundColor }]}>
+    <Text size="caption" weight="semibold" colour={tone} style={useStyles()[tone]}>
       {label}
     </Text>
   );
@@ -23,11 +21,12 @@ export function StatusPill({ status }: { status: Exclude<Status, EventOnlyStatus
   return <Pill label={t(`common.statuses.${status}`)} tone={STATUS_TONES[status]} />;
 }
 
-const styles = StyleSheet.create({
-  pill: {
+const useStyles = themedStyles(palette =>
+  mapStyles(palette, colour => ({
     paddingHorizontal: SPACE.m,
     paddingVertical: 6,
     borderRadius: RADIUS.card,
-    overflow: 'hidden',
-  },
-});
+    overflow: 'hidden' as const,
+    backgroundColor: tintOf(colour),
+  })),
+);

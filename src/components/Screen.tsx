@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { createContext, useContext, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Live } from '../hooks/useLive';
+import { useTranslator } from '../hooks/useTranslator';
 import { useOnline } from '../store/network';
 import { themedStyles } from '../theme/scheme';
 import { SPACE } from '../theme/tokens';
@@ -72,7 +72,7 @@ interface LoadedProps<Data> {
 
 /** Stands in for a detail screen while its subject is loading, failed, unsaved offline or gone. */
 export function Loaded<Data>({ live, gone, children }: LoadedProps<Data>) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   if (live.data === undefined)
     return (
       <Screen>
@@ -95,7 +95,7 @@ export function Loaded<Data>({ live, gone, children }: LoadedProps<Data>) {
 }
 
 function OfflineBanner() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   if (useOnline()) return null;
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslator } from '../hooks/useTranslator';
 import { themedStyles } from '../theme/scheme';
 import { RADIUS, SPACE } from '../theme/tokens';
 import { FormScrollView } from './FormScrollView';
@@ -19,7 +19,7 @@ interface Props {
 
 /** A panel at the bottom of the screen, open while it is mounted. */
 export function Sheet({ title, onClose, children, footer }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (

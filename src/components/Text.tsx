@@ -1,5 +1,5 @@
-import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
-import { themedStyles } from '../theme/scheme';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { mapStyles, themedStyles } from '../theme/scheme';
 import { FONTS, TYPE, type Colour } from '../theme/tokens';
 
 interface Props extends TextProps {
@@ -36,19 +36,11 @@ export function Text({
   );
 }
 
-function stylePer<Name extends string, Value>(
-  table: Record<Name, Value>,
-  style: (value: Value) => TextStyle,
-) {
-  const entries = Object.entries<Value>(table).map(([name, value]) => [name, style(value)]);
-  return Object.fromEntries(entries) as Record<Name, TextStyle>;
-}
-
-const useColours = themedStyles(palette => stylePer(palette, color => ({ color })));
+const useColours = themedStyles(palette => mapStyles(palette, color => ({ color })));
 const sizes = StyleSheet.create(
-  stylePer(TYPE, type => ({ ...type, flexShrink: 1, maxWidth: '100%' })),
+  mapStyles(TYPE, type => ({ ...type, flexShrink: 1, maxWidth: '100%' })),
 );
-const weights = StyleSheet.create(stylePer(FONTS, fontFamily => ({ fontFamily })));
+const weights = StyleSheet.create(mapStyles(FONTS, fontFamily => ({ fontFamily })));
 const styles = StyleSheet.create({
   centred: { textAlign: 'center' },
   fill: { flex: 1, minWidth: 0 },

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../hooks/useFormat';
 import type { Live } from '../hooks/useLive';
+import { useTranslator } from '../hooks/useTranslator';
 import { themedStyles } from '../theme/scheme';
 import { Blank } from './Blank';
 import { Card } from './Card';
@@ -12,7 +12,7 @@ type Props = { live: Omit<Live<unknown>, 'data'> };
 
 /** What shows until there is data: skeleton cards, or why none has come. */
 export function Waiting({ live: { refusal, retry } }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   const styles = useStyles();
   if (refusal?.code === 'offline')

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { fetched, type ListSource } from '../services/api/sources';
 import { useLive, type Live } from './useLive';
@@ -18,15 +18,18 @@ export function useCounts<Name extends string>(
     fetched(`counts:${entries.map(([, list]) => list.key)}`, countAll),
   );
 
-  const focused = useIsFocused();
+  const navigation = useNavigation();
   const rowsKey = shown.fresh
     ? shown.data?.map(({ id, status }) => [id, status]).join()
     : undefined;
-  const settled = useRef(false);
+  const hasLoaded = useRef(false);
   useEffect(() => {
-    if (settled.current && focused && rowsKey !== undefined) retry();
-    settled.current ||= rowsKey !== undefined;
-  }, [focused, rowsKey, retry]);
+    if (rowsKey === undefined) return undefined;
+    if (hasLoaded.current && navigation.isFocused()) retry();
+    hasLoaded.current = true;
+    // `useIsFocused` would render the whole list again while the next screen opens.
+    return navigation.addListener('focus', retry);
+  }, [navigation, rowsKey, retry]);
 
   return Object.fromEntries(data ?? []);
 }

@@ -4,8 +4,9 @@ import { refusalOf } from '../services/api/failures';
 import type { Source } from '../services/api/sources';
 import { readCache, writeCache } from '../services/storage/cache';
 import { useOnline } from '../store/network';
+import { shareUnchanged } from './shareUnchanged';
 
-const FIRST_ANSWER_WITHIN = 8_000;
+const FIRST_RESPONSE_TIMEOUT_MS = 8_000;
 const OFFLINE: Refusal = { code: 'offline' };
 
 export interface Live<Data> {
@@ -41,25 +42,25 @@ export function useLive<Data>(given: Source<Data> | null): Live<Data> {
     if (!source || !online) return undefined;
     const { key } = source;
     const report = (refusal: Refusal) =>
-      setLatest(before => ({ ...(before?.key === key && before), key, refusal }));
-    setLatest(before => (before?.refusal ? { ...before, refusal: undefined } : before));
-    const patience = setTimeout(() => report({ code: 'unreachable' }), FIRST_ANSWER_WITHIN);
-    const stop = source.watch(
+      setLatest(previous => ({ ...(previous?.key === key && previous), key, refusal }));
+    setLatest(previous => (previous?.refusal ? { ...previous, refusal: undefined } : previous));
+    const timeout = setTimeout(() => report({ code: 'unreachable' }), FIRST_RESPONSE_TIMEOUT_MS);
+    const unsubscribe = source.watch(
       data => {
-        clearTimeout(patience);
+        clearTimeout(timeout);
         writeCache(key, data);
-        setLatest({ key, data });
+        setLatest(previous => ({ key, data: shareUnchanged(previous?.data ?? cached, data) }));
       },
       error => {
-        clearTimeout(patience);
+        clearTimeout(timeout);
         report(refusalOf(error));
       },
     );
     return () => {
-      clearTimeout(patience);
-      stop();
+      clearTimeout(timeout);
+      unsubscribe();
     };
-  }, [source, online, attempt]);
+  }, [source, cached, online, attempt]);
 
   const answer = latest?.key === key ? latest : undefined;
   const fresh = answer?.data !== undefined;

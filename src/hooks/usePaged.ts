@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { ListSource } from '../services/api/sources';
 import { useLive, type Live } from './useLive';
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 
 export interface Paged<Row> extends Live<Row[]> {
   hasMore: boolean;

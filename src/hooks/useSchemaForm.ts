@@ -65,7 +65,7 @@ export function useSchemaForm<Values extends FieldValues, Output>({
 }
 
 /** Shows each fault beside its field and stops the submit. */
-export function refuseFields<Values extends FieldValues, Output>(
+function refuseFields<Values extends FieldValues, Output>(
   form: SchemaForm<Values, Output>,
   faults: Refusal[],
 ): never {

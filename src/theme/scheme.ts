@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { PALETTES, type Palette, type Scheme } from './tokens';
 
 export const SchemeContext = createContext<Scheme>('light');
@@ -16,4 +16,13 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     const scheme = useScheme();
     return (sheets[scheme] ??= StyleSheet.create(build(PALETTES[scheme])));
   };
+}
+
+/** Builds one style for each entry of a token table. */
+export function mapStyles<Name extends string, Value, Style extends TextStyle>(
+  table: Record<Name, Value>,
+  createStyle: (value: Value) => Style,
+) {
+  const entries = Object.entries<Value>(table).map(([name, value]) => [name, createStyle(value)]);
+  return Object.fromEntries(entries) as Record<Name, Style>;
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { CURRENCIES, currencyFacts } from '../../../domain/money';
+import { useTranslator } from '../../hooks/useTranslator';
 import { MenuRow } from '../Menu';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
@@ -23,7 +23,7 @@ export function CurrencyField<Values extends FieldValues, Output>({
   hint,
   ...bound
 }: { hint?: string } & Bound<Values, string, Output>) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { value, onChange, error } = useField<Values, string, Output>(bound);
   const [query, setQuery] = useState<string | null>(null);
   const label = t('common.currency.label');

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useServices } from '../../hooks/useServices';
+import { useTranslator } from '../../hooks/useTranslator';
 import type { ClockPickerProps } from '../../services/Device';
 import { Row } from '../Layout';
 import { Field, useField, type Bound } from './Field';
@@ -14,7 +14,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
   hint,
   ...bound
 }: { label: string; hint?: string } & Bound<Values, string, Output>) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   const { ClockPicker } = useServices().device;
   const { value, onChange, error } = useField<Values, string, Output>(bound);

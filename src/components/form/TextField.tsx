@@ -1,9 +1,9 @@
 import { Input, InputField } from '@gluestack-ui/themed/build/components/Input';
 import { useState, type ReactNode, type Ref } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInputProps, type TextStyle } from 'react-native';
 import { lengthOf } from '../../../domain/fields';
+import { useTranslator } from '../../hooks/useTranslator';
 import { usePalette } from '../../theme/scheme';
 import type { IconName } from '../../theme/symbols';
 import { FONTS, SPACE, TOUCH_TARGET, TYPE } from '../../theme/tokens';
@@ -100,7 +100,7 @@ export function AmountField<Values extends FieldValues, Output>({
 }
 
 export function PasswordField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const [shown, setShown] = useState(false);
   const toggle = (
     <IconButton

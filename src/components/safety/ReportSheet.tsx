@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { REPORT_NOTE_MAX, REPORT_REASONS } from '../../../domain/actions/accounts';
 import { useMe } from '../../hooks/useMe';
+import { useTranslator } from '../../hooks/useTranslator';
 import { ActionButton } from '../ActionButton';
 import { Button } from '../Button';
 import { Fact } from '../Fact';
@@ -14,7 +14,7 @@ import { useSafety, type Safety, type SafetyOptions } from './useSafety';
 
 /** Reports something, and offers to block whoever is behind it. Every step fills the same open sheet. */
 export function ReportSheet(options: SafetyOptions) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const safety = useSafety(options);
   const { target, person, onClose } = options;
   const { name, goTo, isBlocked } = safety;
@@ -66,7 +66,7 @@ export function ReportSheet(options: SafetyOptions) {
 }
 
 function Choices({ safety, reportTitle }: { safety: Safety; reportTitle: string }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { name, goTo } = safety;
   return (
     <>
@@ -96,7 +96,7 @@ function Choices({ safety, reportTitle }: { safety: Safety; reportTitle: string 
 }
 
 function ReportFields({ safety: { control, name } }: { safety: Safety }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   return (
     <>
       <Text size="small" colour="quiet">
@@ -120,7 +120,7 @@ function ReportFields({ safety: { control, name } }: { safety: Safety }) {
 }
 
 function BlockEffects() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { role } = useMe();
   return (
     <>

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ReportTarget } from '../../../domain/actions/accounts';
 import type { Person } from '../../../domain/model/people';
 import { useMe } from '../../hooks/useMe';
+import { useTranslator } from '../../hooks/useTranslator';
 import { IconButton } from '../Icon';
 import { ReportSheet } from './ReportSheet';
 
@@ -14,7 +14,7 @@ interface Props {
 
 /** Offers to report and to block. It shows nothing for oneself or a deleted account. */
 export function SafetyButton({ person, target = { kind: 'person', id: person.id } }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const me = useMe();
   const [open, setOpen] = useState(false);
   if (person.id === me.id || person.deleted) return null;

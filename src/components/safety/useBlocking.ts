@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import type { Person } from '../../../domain/model/people';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslator } from '../../hooks/useTranslator';
 import { setBlocked } from '../../services/api/safety';
 import { showToast } from '../../store/toast';
 
 export function useBlocking(person: Person, onChanged?: () => void) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const name = useFormat().name(person);
   const change = async (blocked: boolean) => {
     await setBlocked({ userId: person.id, blocked });

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Block } from '../../../domain/model/people';
 import { ActionButton } from '../../components/ActionButton';
 import { Avatar } from '../../components/Avatar';
@@ -13,10 +12,11 @@ import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useMe } from '../../hooks/useMe';
 import { usePaged } from '../../hooks/usePaged';
+import { useTranslator } from '../../hooks/useTranslator';
 import { blocksBy } from '../../services/api/safety';
 
 export function BlockedPeople() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const blocks = usePaged(blocksBy(useMe().id));
   return (
     <Screen fixed>
@@ -36,7 +36,7 @@ export function BlockedPeople() {
 }
 
 const BlockCard = memo(function BlockCard({ block: { blocked, createdAt } }: { block: Block }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   const { unblock } = useBlocking(blocked);
   return (

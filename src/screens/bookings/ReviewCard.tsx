@@ -1,15 +1,15 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Review } from '../../../domain/model/engagements';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslator } from '../../hooks/useTranslator';
 import { Stars } from './Stars';
 
 export const ReviewCard = memo(function ReviewCard({ review }: { review: Review }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   const { from, category, createdAt, stars, text } = review;
   return (

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { PublishedNeed } from '../../../domain/model/events';
 import { Card, TitleColumn } from '../../components/Card';
 import { Fact } from '../../components/Fact';
@@ -7,11 +6,12 @@ import { Column, Row } from '../../components/Layout';
 import { StatusPill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useTranslator } from '../../hooks/useTranslator';
 import { CATEGORY_ICONS } from '../../theme/symbols';
 
 /** A need's category, cap, status and note. */
 export function NeedHeading({ need }: { need: PublishedNeed }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   const { category, budgetCap, event, note } = need;
   return (

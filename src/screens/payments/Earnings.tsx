@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Earnings as EarningTotals, Payment } from '../../../domain/model/payments';
 import { ActionButton } from '../../components/ActionButton';
 import { Blank } from '../../components/Blank';
@@ -15,6 +14,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLive } from '../../hooks/useLive';
 import { useMe } from '../../hooks/useMe';
 import { usePaged } from '../../hooks/usePaged';
+import { useTranslator } from '../../hooks/useTranslator';
 import { chargesFor, earningsOf, exportEarnings } from '../../services/api/payments';
 import { MoneyLine } from './MoneyLine';
 import { Payouts } from './Payouts';
@@ -22,7 +22,7 @@ import { UnpaidBalances } from './UnpaidBalances';
 import { useShareFile } from './useShareFile';
 
 export function Earnings() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const me = useMe();
   const earnings = useLive(earningsOf(me.id)).data;
   const charges = usePaged(chargesFor(me.id));
@@ -67,7 +67,7 @@ export function Earnings() {
 }
 
 function Totals({ totals }: EarningTotals) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   return Object.entries(totals)
     .sort()
@@ -93,7 +93,7 @@ function Totals({ totals }: EarningTotals) {
 }
 
 const ChargeRow = memo(function ChargeRow({ charge }: { charge: Payment }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   const navigation = useNavigation();
   const { engagementId, eventTitle, kind, status, chargedAt, createdAt } = charge;

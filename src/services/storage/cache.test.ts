@@ -13,6 +13,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest'),
 );
 
+const OVERSIZED_LIST = Array(CACHE_LIMITS.rowsPerEntry + 1).fill('row');
+
 beforeEach(async () => {
   await AsyncStorage.clear();
   await openCache('ana');
@@ -43,10 +45,24 @@ test('the stored size stays within the character limit', async () => {
   expect(readCache('events/29')).toHaveLength(100_000);
 });
 
-test('an oversized value removes the outdated entry', () => {
+test.each([
+  ['characters', ['x'.repeat(CACHE_LIMITS.charactersPerEntry)]],
+  ['rows', OVERSIZED_LIST],
+])('a value with too many %s removes the stored entry', async (_, value) => {
   writeCache('events?all', ['outdated']);
-  writeCache('events?all', ['x'.repeat(CACHE_LIMITS.charactersPerEntry)]);
-  expect(readCache('events?all')).toBeUndefined();
+  writeCache('events?all', value);
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test('the latest oversized value is read from memory', () => {
+  writeCache('events?all', OVERSIZED_LIST);
+  expect(readCache('events?all')).toBe(OVERSIZED_LIST);
+});
+
+test('a later value replaces an oversized one', () => {
+  writeCache('events?all', OVERSIZED_LIST);
+  writeCache('events?all', ['current']);
+  expect(readCache('events?all')).toEqual(['current']);
 });
 
 test.each(['', 'no timestamp', '17|{"truncated'])('the corrupt entry %j is removed', async text => {

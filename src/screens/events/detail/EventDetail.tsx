@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refusalOfCompletion } from '../../../../domain/eventEnding';
 import { pendingBidsOn } from '../../../../domain/eventImpact';
@@ -25,7 +26,7 @@ export function EventDetail({ route: { params } }: ScreenProps<'EventDetail'>) {
   );
 }
 
-function EventPage({ records }: { records: EventRecords }) {
+const EventPage = memo(function EventPage({ records }: { records: EventRecords }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
@@ -67,7 +68,7 @@ function EventPage({ records }: { records: EventRecords }) {
       {completionRefusal && isLive(event) && (ongoing || engagements.length > 0) && markComplete}
     </Screen>
   );
-}
+});
 
 /** Opens the one need that has offers, or the lineup when several do. */
 function ReviewOffers({ records: { event, needs } }: { records: EventRecords }) {

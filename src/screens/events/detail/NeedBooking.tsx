@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { dueOn } from '../../../../domain/ledger';
 import type { Engagement } from '../../../../domain/model/engagements';
 import { Button } from '../../../components/Button';
@@ -7,10 +6,11 @@ import { Fact } from '../../../components/Fact';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslator } from '../../../hooks/useTranslator';
 
 /** The provider and price of a filled need, with links to its booking and to any payment due. */
 export function NeedBooking({ engagement }: { engagement: Engagement }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   const navigation = useNavigation();
   const { id: engagementId, provider, price, currency, reconfirmFrom } = engagement;

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { Engagement } from '../../../../domain/model/engagements';
 import type { Event, Need } from '../../../../domain/model/events';
 import { Button } from '../../../components/Button';
@@ -11,6 +10,7 @@ import { Notice } from '../../../components/Notice';
 import { Pill, StatusPill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { CATEGORY_ICONS } from '../../../theme/symbols';
 import { NeedBooking } from './NeedBooking';
 
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function NeedCard({ need, event, booking, takesBids, onCloseNeed }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   const navigation = useNavigation();
   const { category, note, budgetCap, bidCount } = need;
@@ -76,7 +76,7 @@ export function NeedCard({ need, event, booking, takesBids, onCloseNeed }: Props
 }
 
 function Reach({ need: { reach, budgetCap }, city }: { need: Need; city?: string }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   if (reach === 0) {
     const why = budgetCap === null ? 'events.need.noneInArea' : 'events.need.noneWithinCap';
     return <Notice tone="warning" title={t('events.need.noReach')} text={t(why, { city })} />;

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TimelineEntry } from '../../../../domain/model/events';
 import { Card } from '../../../components/Card';
@@ -9,6 +8,7 @@ import { Waiting } from '../../../components/Waiting';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMe } from '../../../hooks/useMe';
 import { usePaged } from '../../../hooks/usePaged';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { timelineOf } from '../../../services/api/events';
 import { themedStyles } from '../../../theme/scheme';
 import { SPACE } from '../../../theme/tokens';
@@ -16,7 +16,7 @@ import { SPACE } from '../../../theme/tokens';
 const FIRST_STEPS = 6;
 
 export function Timeline({ eventId }: { eventId: string }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const steps = usePaged(timelineOf(useMe().id, eventId), FIRST_STEPS);
   if (!steps.data) return <Waiting live={steps} />;
   return (
@@ -34,7 +34,7 @@ export function Timeline({ eventId }: { eventId: string }) {
 }
 
 const Step = memo(function Step({ entry, last }: { entry: TimelineEntry; last: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   const styles = useStyles();
   const provider = entry.provider ? format.name(entry.provider) : '';

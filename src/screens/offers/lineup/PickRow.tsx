@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Bid } from '../../../../domain/model/bids';
 import type { PublishedNeed } from '../../../../domain/model/events';
@@ -9,6 +8,7 @@ import { Column, Row } from '../../../components/Layout';
 import { Rating } from '../../../components/Rating';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { themedStyles } from '../../../theme/scheme';
 import { SPACE } from '../../../theme/tokens';
 import { Tick } from '../Tick';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export const PickRow = memo(function PickRow({ bid, need, ticked, obstacle, onToggle }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const format = useFormat();
   const hours = hoursCovered(bid, format);
   const excess = excessOf(bid, need);

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Bid } from '../../../../domain/model/bids';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -8,6 +7,7 @@ import { Column, Row } from '../../../components/Layout';
 import { MenuRow } from '../../../components/Menu';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
+import { useTranslator } from '../../../hooks/useTranslator';
 import { NeedHeading } from '../NeedSummary';
 import { PickRow } from './PickRow';
 import type { Spot } from './spots';
@@ -36,7 +36,7 @@ export const SpotCard = memo(function SpotCard({
   onToggle,
   onFold,
 }: Props) {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const navigation = useNavigation();
   const format = useFormat();
   const { need, booking, offers } = spot;
