@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumPath } from './dev/stack/prerequisites';
 import { VIEWPORT } from './test/support/phone';
@@ -6,12 +5,10 @@ import { VIEWPORT } from './test/support/phone';
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
-  workers: availableParallelism() >= 4 ? 3 : 2,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    baseURL: process.env.APP_URL,
     viewport: VIEWPORT,
     locale: 'en-US',
     timezoneId: 'America/Chicago',

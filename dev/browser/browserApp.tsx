@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { browserLocalPersistence } from 'firebase/auth';
+import { terminate } from 'firebase/firestore';
 import { App } from '../../src/App';
 import { signIn } from '../../src/services/api/auth';
 import { connect } from '../../src/services/api/connection';
@@ -22,6 +23,10 @@ addEventListener('message', ({ origin, data }) => {
 const ports = portsFrom(Number(process.env.BUNTING_PORT));
 const connection = emulatorConnection(location.hostname, ports, browserLocalPersistence);
 connect(connection);
+// The emulator keeps evaluating the listeners of a closed page unless its client is terminated.
+addEventListener('pagehide', ({ persisted }) => {
+  if (!persisted) void terminate(connection.firestore);
+});
 parent.postMessage('loaded');
 
 export const element = <App services={localServices(connection, browserDevice, isDenied)} />;

@@ -1,18 +1,19 @@
+import { sortBy } from 'es-toolkit';
 import { getHeldSlot } from '../../domain/capacity';
 import { MINUTE } from '../../domain/time';
 import type { Backend } from '../../functions/src/core/backend';
 import { rowsOf } from '../../functions/src/core/database';
 import { jobsIn } from '../../functions/src/jobs/enqueue';
-import { runDueJobs } from '../../functions/src/jobs/runJobs';
+import { runJob } from '../../functions/src/jobs/runJobs';
 
 const INSTANT_FIELD = /^(at|available(From|To)|refundHeldUntil|\w+At)$/;
 
-function earlier(value: unknown, by: number, field = ''): unknown {
-  if (typeof value === 'number') return INSTANT_FIELD.test(field) ? value - by : value;
-  if (Array.isArray(value)) return value.map(item => earlier(item, by));
+function shiftInstants(value: unknown, offsetMs: number, field = ''): unknown {
+  if (typeof value === 'number') return INSTANT_FIELD.test(field) ? value - offsetMs : value;
+  if (Array.isArray(value)) return value.map(item => shiftInstants(item, offsetMs));
   if (!value || typeof value !== 'object') return value;
   return Object.fromEntries(
-    Object.entries(value).map(([key, item]) => [key, earlier(item, by, key)]),
+    Object.entries(value).map(([key, item]) => [key, shiftInstants(item, offsetMs, key)]),
   );
 }
 
@@ -27,7 +28,7 @@ async function refreshHeldSlots({ db }: Backend, eventId: string) {
 
 /**
  * Lets time pass for one event, until its start or by a number of milliseconds. The clock stays
- * real: every instant of the event moves back instead, and then the schedule runs.
+ * real: every instant of the event moves back instead, and then its due jobs run.
  */
 export async function bringForward(
   backend: Backend,
@@ -36,8 +37,8 @@ export async function bringForward(
 ): Promise<void> {
   const { db } = backend;
   const event = await db.doc('events', eventId).get();
-  const wanted = amount === 'start' ? event.get('startAt') - backend.clock() : amount;
-  const by = Math.max(0, Math.ceil(wanted / MINUTE) * MINUTE);
+  const requestedMs = amount === 'start' ? event.get('startAt') - backend.clock() : amount;
+  const offsetMs = Math.max(0, Math.ceil(requestedMs / MINUTE) * MINUTE);
 
   const names = ['matches', 'bids', 'engagements', 'payments', 'timeline', 'interests'];
   const queries = [
@@ -56,8 +57,11 @@ export async function bringForward(
 
   const batch = db.firestore.batch();
   for (const record of [...records, ...timers])
-    batch.set(db.firestore.doc(record.ref.path), earlier(record.data(), by) as object);
+    batch.set(db.firestore.doc(record.ref.path), shiftInstants(record.data(), offsetMs) as object);
   await batch.commit();
   await refreshHeldSlots(backend, eventId);
-  await runDueJobs(backend);
+  for (const timer of sortBy(timers, [job => job.data().runAt])) {
+    if (timer.data().runAt - offsetMs <= backend.clock())
+      await runJob(backend, timer.id, timer.data());
+  }
 }

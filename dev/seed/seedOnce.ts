@@ -1,5 +1,6 @@
 import { createBackend } from '../../functions/src/createFunctions';
 import { localAdapters } from '../functions/localAdapters';
+import { clearFirestore } from '../stack/clearFirestore';
 import { PROJECT_ID } from '../stack/ports';
 import { Stage } from './stage';
 import { playStory } from './story';
@@ -12,10 +13,11 @@ export async function seedOnce(): Promise<void> {
   console.log('Seeding a marketplace in Austin…');
 
   // An interrupted seed may have left half of its story behind.
-  const { FIRESTORE_EMULATOR_HOST: firestore, FIREBASE_AUTH_EMULATOR_HOST: auth } = process.env;
-  const project = `emulator/v1/projects/${PROJECT_ID}`;
-  await fetch(`http://${firestore}/${project}/databases/(default)/documents`, { method: 'DELETE' });
-  await fetch(`http://${auth}/${project}/accounts`, { method: 'DELETE' });
+  await clearFirestore();
+  const authHost = process.env.FIREBASE_AUTH_EMULATOR_HOST;
+  await fetch(`http://${authHost}/emulator/v1/projects/${PROJECT_ID}/accounts`, {
+    method: 'DELETE',
+  });
 
   await playStory(new Stage(backend));
   await finished.set({ at: Date.now() });

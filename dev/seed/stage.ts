@@ -7,7 +7,7 @@ import type { Category } from '../../domain/roles';
 import { DAY, HOUR, offsetAt } from '../../domain/time';
 import type { Backend } from '../../functions/src/core/backend';
 import { Actor, newId } from '../actors';
-import { untilFollowedUp } from '../functions/untilFollowedUp';
+import { waitForJobs } from '../functions/waitForJobs';
 import { seededEmail } from '../logins';
 import { CAST, type Character, type Login } from './cast';
 import { drawAvatar, drawPhoto } from './pictures';
@@ -42,7 +42,7 @@ export class Stage {
     this.backend = { ...backend, clock: () => Date.now() - Math.round(this.daysAgo * DAY) };
   }
 
-  settle = () => untilFollowedUp(this.backend.db);
+  settle = () => waitForJobs(this.backend);
 
   async join(login: Login) {
     const { role, name, town, bio, service, album }: Character = CAST[login];

@@ -54,8 +54,8 @@ export function createFunctions(backend: Backend) {
     followUp: onDocumentCreated(
       { document: 'jobs/{jobId}', retry: true, timeoutSeconds: 540 },
       async ({ data, params }) => {
-        const job = data?.data() as Job;
-        if (!job.timed) await runJob(backend, params.jobId, job);
+        const job = data?.data() as Job | undefined;
+        if (job && !job.timed) await runJob(backend, params.jobId, job);
       },
     ),
 

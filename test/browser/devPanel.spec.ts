@@ -1,6 +1,8 @@
+import { seedOnce } from '../../dev/seed/seedOnce';
 import { expect, test } from '../support/browserTest';
 
 test('on a wide window, the dev panel signs in as each of the seven roles', async ({ phoneOf }) => {
+  await seedOnce();
   const { page } = await phoneOf(null, { viewport: { width: 1280, height: 900 } });
   const app = page.frameLocator('iframe');
   for (const [role, onHome] of [

@@ -47,7 +47,7 @@ test('acceptance checks 2 and 10: a past start blocks a draft; once published, i
   const [event, ...others] = await market.list('events', { ownerId: owner.id });
   expect(others).toEqual([]);
   expect(event).toMatchObject({ startAt: Date.parse('2031-06-14T14:00Z'), guestCount: 1200 });
-  await phone.sees(/4:00\sPM – 8:00\sPM \(GMT\+2\)/);
+  await phone.sees(/4:00\sPM\s–\s8:00\sPM \(GMT\+2\)/);
   await phone.sees('Up to $1,500.50');
 
   expect(event.place.formattedAddress.length).toBeGreaterThan(150);

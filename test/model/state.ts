@@ -65,7 +65,7 @@ for (const method of ['create', 'set', 'update', 'delete']) {
 }
 
 /** Mirrors an initially empty database by reading only the documents that this process wrote. */
-class StateMirror {
+export class StateMirror {
   state = new State();
   dirtyPaths = new Set();
 

@@ -1,15 +1,38 @@
 import { test as base, expect } from '@playwright/test';
+import { clearFirestore } from '../../dev/stack/clearFirestore';
+import { pointAt } from '../../dev/stack/emulators';
+import { PROJECT_ID } from '../../dev/stack/ports';
+import { assertIndexesDeclared } from '../indexes/indexUsage';
 import { LiveMarket } from './liveMarket';
 import { Phone } from './phone';
 
 // Chromium itself logs every refused or dropped request, and Firestore logs being cut off.
 const NETWORK_NOISE = /Failed to load resource|Could not reach Cloud Firestore|WebSocket|\[vite\]/;
 
+/** Closing a context fires no `pagehide`, on which the app ends its Firestore listeners. */
+async function closeContext(context) {
+  await Promise.all(context.pages().map(page => page.goto('about:blank')));
+  await context.close();
+}
+
 export const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  market: async ({}, provide) => {
+  /** This worker's emulators, emptied unless they are the dev stack's. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  stack: async ({}, provide, { parallelIndex }) => {
+    const stack = JSON.parse(process.env.BUNTING_STACKS)[parallelIndex];
+    pointAt(stack.ports);
+    if (!stack.keepsData) await clearFirestore();
+    await provide(stack);
+    await assertIndexesDeclared(PROJECT_ID);
+  },
+
+  baseURL: ({ stack }, provide) => provide(stack.appUrl),
+
+  // eslint-disable-next-line @typescript-eslint/no-unused-vars -- `stack` must be set up first.
+  market: async ({ stack }, provide) => {
     const market = await LiveMarket.open();
     await provide(market);
+    await market.settle();
     await market.close();
   },
 
@@ -35,8 +58,9 @@ export const test = base.extend({
       }
       return phone;
     });
-    await Promise.all(contexts.map(context => context.close()));
-    expect(errors.filter(error => !NETWORK_NOISE.test(error))).toEqual([]);
+    const appErrors = errors.filter(error => !NETWORK_NOISE.test(error));
+    await Promise.all(contexts.map(closeContext));
+    expect(appErrors).toEqual([]);
   },
 });
 

@@ -1,5 +1,5 @@
 import { bringForward } from '../../dev/functions/timeTravel';
-import { untilFollowedUp } from '../../dev/functions/untilFollowedUp';
+import { waitForJobs } from '../../dev/functions/waitForJobs';
 import { PROJECT_ID } from '../../dev/stack/ports';
 import { Market, townAt } from './market';
 
@@ -19,7 +19,7 @@ export class LiveMarket extends Market {
   }
 
   settle() {
-    return untilFollowedUp(this.db);
+    return waitForJobs(this.backend);
   }
 
   async start(event) {
