@@ -6,8 +6,14 @@ export function payoutPage({ status, payouts }: PayoutAccount): string {
   const [news, step, label] =
     status === 'ready'
       ? ['Your test bank account is linked. You can go back to Bunting.', 'payOut', 'Pay out now']
-      : ['Choose where your earnings go. No real money moves here.', 'linkBank', 'Link a test bank account'];
-  const sent = payouts.map(({ amount, currency }) => `<li>Sent ${formatMoney(amount, currency, 'en-US')}</li>`);
+      : [
+          'Choose where your earnings go. No real money moves here.',
+          'linkBank',
+          'Link a test bank account',
+        ];
+  const sent = payouts.map(
+    ({ amount, currency }) => `<li>Sent ${formatMoney(amount, currency, 'en-US')}</li>`,
+  );
   return `<!doctype html>
 <html lang="en">
   <meta charset="utf-8">

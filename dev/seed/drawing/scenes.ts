@@ -12,7 +12,6 @@ import {
   shape,
   times,
   WIDTH,
-  type Easel,
   type Scene,
 } from './shapes';
 import { bulb, confetti, crowd, flower, GLOW, pennants } from './trimmings';

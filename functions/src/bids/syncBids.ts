@@ -16,7 +16,8 @@ import { copyStatusToMatch } from './status';
 export async function syncBids(backend: Backend, asRead: PublishedNeed): Promise<void> {
   const { db } = backend;
   const blocked = await blockedWith(db, asRead.ownerId);
-  const synced = (bid: Bid, need: PublishedNeed) => following(bid, knownTo(bid.providerId, need, blocked));
+  const synced = (bid: Bid, need: PublishedNeed) =>
+    following(bid, knownTo(bid.providerId, need, blocked));
 
   for await (const page of pagesOf(db.all('bids').where('needId', '==', asRead.id))) {
     const outdated = page.filter(bid => !isEqual(bid.data(), synced(bid.data(), asRead)));

@@ -59,4 +59,3 @@ const hasAnotherChance = (match: Match, { cancelledBidId }: PublishedNeed) =>
   match.bidId !== null &&
   match.bidId !== cancelledBidId &&
   match.bidStatus !== 'pending';
-
