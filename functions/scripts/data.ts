@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { cp, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { once } from 'es-toolkit';
 import manifest from '../../package.json';
 import { PLACES_FOLDER } from '../src/places/gazetteer';
 
@@ -28,8 +29,7 @@ async function fingerprint(): Promise<string> {
   return hash.digest('hex');
 }
 
-/** Brings the cached data up to date, and returns the folder that holds it. */
-export async function cachedData(): Promise<string> {
+async function updateDataCache(): Promise<string> {
   const stamp = `${await fingerprint()}.stamp`;
   if (!existsSync(path.join(CACHE, stamp))) {
     console.log('Indexing the towns of the world. This happens once…');
@@ -45,8 +45,11 @@ export async function cachedData(): Promise<string> {
   return path.dirname(CACHE);
 }
 
-/** Builds the files that the functions read at run time into `folder`. */
-export async function buildData(folder: string): Promise<void> {
-  await cachedData();
-  await cp(CACHE, path.join(folder, PLACES_FOLDER), { recursive: true });
+/** Updates the cached data once per process, and resolves to its directory. */
+export const getDataCache = once(updateDataCache);
+
+/** Builds the files that the functions read at run time into `outputDirectory`. */
+export async function buildData(outputDirectory: string): Promise<void> {
+  await getDataCache();
+  await cp(CACHE, path.join(outputDirectory, PLACES_FOLDER), { recursive: true });
 }
