@@ -26,6 +26,9 @@ export function MyEvents() {
   const { list, countOf, parcels, hasEvents } = useMyEvents(group, client?.clientKey ?? null);
   const create = { label: t('events.newEvent'), onPress: () => navigation.navigate('EventEditor') };
   const isNewcomer = !hasEvents && list.data !== undefined;
+  // The empty state has its own button, so a footer shown while loading could vanish during a tap.
+  const isLoading = list.data === undefined && !list.refusal;
+  const hasFooter = !isLoading && !isNewcomer;
 
   const groups = EVENT_GROUPS.map(value => ({
     value,
@@ -69,7 +72,7 @@ export function MyEvents() {
     !group && list.data?.find(other => groupOf(other) === groupOf(event)) === event;
 
   return (
-    <Screen fixed footer={!isNewcomer && <Button icon="plus" {...create} />}>
+    <Screen fixed footer={hasFooter && <Button icon="plus" {...create} />}>
       <PagedList
         rowsPerScreen={3}
         list={list}
