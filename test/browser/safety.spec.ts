@@ -68,6 +68,7 @@ test('a message is reported, and its sender blocked, unblocked and suspended', a
   await phone.sees("You haven't blocked anyone");
 
   const theirs = await phoneOf(provider);
+  await expect(theirs.button(/^Notifications, \d+ unread/)).toBeVisible();
   await COMMANDS.suspend.run(market.backend, provider.id);
   await theirs.sees('This account is suspended');
   await theirs.inspect('account-suspended');

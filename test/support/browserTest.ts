@@ -9,6 +9,8 @@ import { Phone } from './phone';
 // Chromium itself logs every refused or dropped request, and Firestore logs being cut off.
 const NETWORK_NOISE = /Failed to load resource|Could not reach Cloud Firestore|WebSocket|\[vite\]/;
 
+const LOADING_LABEL = /^(Loading|Cargando)/;
+
 /** Closing a context fires no `pagehide`, on which the app ends its Firestore listeners. */
 async function closeContext(context) {
   await Promise.all(context.pages().map(page => page.goto('about:blank')));
@@ -55,6 +57,8 @@ export const test = base.extend({
       if (actor) {
         await phone.signIn(actor.email);
         await expect(phone.role('tab').first()).toBeVisible();
+        // The emulator can miss a write that lands while Home's listeners are attaching.
+        await expect(phone.role('progressbar', LOADING_LABEL)).toHaveCount(0);
       }
       return phone;
     });
