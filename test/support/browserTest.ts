@@ -9,7 +9,9 @@ import { Phone } from './phone';
 // Chromium itself logs every refused or dropped request, and Firestore logs being cut off.
 const NETWORK_NOISE = /Failed to load resource|Could not reach Cloud Firestore|WebSocket|\[vite\]/;
 
-const LOADING_LABEL = /^(Loading|Cargando)/;
+/** Excludes the SVG spinner that ends a list with more pages, which has the same label. */
+const locateSkeleton = phone =>
+  phone.role('progressbar', /^(Loading|Cargando)/).filter({ hasNot: phone.page.locator('svg') });
 
 /** Closing a context fires no `pagehide`, on which the app ends its Firestore listeners. */
 async function closeContext(context) {
@@ -58,7 +60,7 @@ export const test = base.extend({
         await phone.signIn(actor.email);
         await expect(phone.role('tab').first()).toBeVisible();
         // The emulator can miss a write that lands while Home's listeners are attaching.
-        await expect(phone.role('progressbar', LOADING_LABEL)).toHaveCount(0);
+        await expect(locateSkeleton(phone)).toHaveCount(0);
       }
       return phone;
     });
