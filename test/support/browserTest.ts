@@ -48,7 +48,9 @@ export const test = base.extend({
       const context = await browser.newContext(options);
       contexts.push(context);
       // A push shows as a toast, which would cover whatever a test taps next.
-      await context.addInitScript(() => void (localStorage['denied/notifications'] ??= 'true'));
+      await context.addInitScript(() => {
+        if (location.href !== 'about:blank') localStorage['denied/notifications'] ??= 'true';
+      });
       const phone = new Phone(await context.newPage());
       phone.page.on('pageerror', error => errors.push(error.message));
       phone.page.on(

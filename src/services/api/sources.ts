@@ -15,6 +15,7 @@ import {
 import type { Collections } from '../../../domain/model/collections';
 import { readCachedDocument } from '../storage/cache';
 import { connection } from './connection';
+import { reportRevocation } from './revocations';
 
 /** Something that a screen can watch. Its key names it in the cache. */
 export interface Source<Data> {
@@ -64,7 +65,11 @@ function watchDocument<Doc>(
       hasServerSnapshot ||= !snapshot.metadata.fromCache;
       if (hasServerSnapshot) onData(snapshot.exists() ? (snapshot.data() as Doc) : null);
     },
-    error => (error.code === 'permission-denied' ? onData(null) : onError(error)),
+    error => {
+      if (hasServerSnapshot) reportRevocation(error);
+      if (error.code === 'permission-denied') onData(null);
+      else onError(error);
+    },
   );
 }
 
@@ -128,17 +133,20 @@ function watchRows<Row>(
   onError: (error: unknown) => void,
 ) {
   const known = new Map<string, Row>();
-  let answered = false;
+  let hasServerSnapshot = false;
   return onSnapshot(
     rows,
     WITH_METADATA,
     snapshot => {
       const changes = snapshot.docChanges();
       for (const change of changes) known.set(change.doc.id, change.doc.data() as Row);
-      if (answered ? changes.length === 0 : snapshot.metadata.fromCache) return;
-      answered = true;
+      if (hasServerSnapshot ? changes.length === 0 : snapshot.metadata.fromCache) return;
+      hasServerSnapshot = true;
       onData(snapshot.docs.map(({ id }) => known.get(id) as Row));
     },
-    onError,
+    error => {
+      if (hasServerSnapshot) reportRevocation(error);
+      onError(error);
+    },
   );
 }

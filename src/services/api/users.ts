@@ -1,7 +1,9 @@
 import { caller } from './call';
+import { resubscribeOnRevocation } from './revocations';
 import { documentIn } from './sources';
 
-export const userById = (userId: string) => documentIn('users', userId);
+/** The commit that suspends or deletes an account also revokes all of its other listeners. */
+export const userById = (userId: string) => resubscribeOnRevocation(documentIn('users', userId));
 
 export const signUp = caller('signUp');
 export const saveProfile = caller('saveProfile');
