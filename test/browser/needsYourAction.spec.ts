@@ -1,3 +1,4 @@
+import { newId } from '../../dev/actors';
 import { HOUR } from '../../domain/time';
 import { revise } from '../support/bidders';
 import { expect, test } from '../support/browserTest';
@@ -65,4 +66,28 @@ test('Needs your action gathers both sides of a planner across events, and follo
   await planner.call('confirmComplete', engagement);
   await phone.sees('Pay the $800.00 balance');
   await catererPhone.sees('Say how it went');
+});
+
+test('older payments precede more pending reviews than Home reads', async ({ market, phoneOf }) => {
+  const { organizer, provider } = await market.booking('accepted');
+  const { engagementId } = await market.booking('completed', { organizer, provider });
+  const unpaid = await market.get('engagements', engagementId);
+  // Copies are much faster to arrange than four more bookings.
+  for (const id of Array.from({ length: 4 }, () => newId())) {
+    await market.db.doc('engagements', id).set({
+      ...unpaid,
+      id,
+      balancePaid: true,
+      createdAt: unpaid.createdAt + 1,
+      event: { ...unpaid.event, startAt: unpaid.event.startAt - HOUR },
+    });
+  }
+
+  const phone = await phoneOf(organizer);
+
+  await expect(phone.role('button', /Fig & Thyme · Garden party/)).toContainText([
+    'Pay the $200.00 deposit',
+    'Pay the $800.00 balance',
+    'Say how it went',
+  ]);
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { Side } from '../../../domain/model/engagements';
 import { isOrganizer } from '../../../domain/roles';
 import { useFormat } from '../../hooks/useFormat';
 import { useLive } from '../../hooks/useLive';
@@ -6,12 +7,20 @@ import { useMe } from '../../hooks/useMe';
 import type { ListSource } from '../../services/api/sources';
 import {
   counteredBids,
-  engagementsWaitingOn,
   flaggedBids,
+  listStepsAfterDelivery,
+  listStepsBeforeDelivery,
   needsWithOffers,
   unseenRevisions,
 } from '../../services/api/todo';
-import { bidTask, offersTask, revisionTask, stepTasks, type Task } from './tasks';
+import { sortTasks } from './sortTasks';
+import {
+  createBidTask,
+  createOffersTask,
+  createRevisionTask,
+  createStepTasks,
+  type Task,
+} from './tasks';
 
 const SHOWN_FOLDED = 3;
 
@@ -23,6 +32,18 @@ function useFirst<Row>(count: number, list: ListSource<Row> | false): Row[] {
   return data ?? kept ?? [];
 }
 
+/** The most urgent steps that the user owes on `side`. A false `side` reads nothing. */
+function useStepTasks(count: number, side: Side | false): Task[] {
+  const { id } = useMe();
+  const format = useFormat();
+  const beforeDelivery = useFirst(count, side && listStepsBeforeDelivery(id, side));
+  const afterDelivery = useFirst(count, side && listStepsAfterDelivery(id, side));
+  if (!side) return [];
+  return [...beforeDelivery, ...afterDelivery].flatMap(engagement =>
+    createStepTasks(engagement, side, format),
+  );
+}
+
 /** What waits on the signed-in person. Each list reads only one row more than can show. */
 export function useTasks() {
   const { id, role, hasProviderProfile: bids } = useMe();
@@ -30,26 +51,23 @@ export function useTasks() {
   const organizes = isOrganizer(role);
   const [shown, setShown] = useState(SHOWN_FOLDED);
   const count = shown + 1;
-  const hired = useFirst(count, organizes && engagementsWaitingOn(id, 'organizer'));
+  const organizerSteps = useStepTasks(count, organizes && 'organizer');
   const revised = useFirst(count, organizes && unseenRevisions(id));
   const needs = useFirst(count, organizes && needsWithOffers(id));
-  const jobs = useFirst(count, bids && engagementsWaitingOn(id, 'provider'));
+  const providerSteps = useStepTasks(count, bids && 'provider');
   const countered = useFirst(count, bids && counteredBids(id));
   const flagged = useFirst(count, bids && flaggedBids(id));
 
   const found: Task[] = [
-    ...hired.flatMap(engagement => stepTasks(engagement, 'organizer', format)),
-    ...jobs.flatMap(engagement => stepTasks(engagement, 'provider', format)),
-    ...[...countered, ...flagged].map(bid => bidTask(bid, format)),
-    ...revised.map(bid => revisionTask(bid, format)),
-    ...needs.filter(need => !revised.some(bid => bid.needId === need.id)).map(offersTask),
+    ...organizerSteps,
+    ...providerSteps,
+    ...[...countered, ...flagged].map(bid => createBidTask(bid, format)),
+    ...revised.map(bid => createRevisionTask(bid, format)),
+    ...needs.filter(need => !revised.some(bid => bid.needId === need.id)).map(createOffersTask),
   ];
   const tasks = [...new Map(found.map(task => [task.id, task])).values()];
   return {
-    tasks: [...tasks.filter(task => !task.canWait), ...tasks.filter(task => task.canWait)].slice(
-      0,
-      shown,
-    ),
+    tasks: sortTasks(tasks).slice(0, shown),
     showMore: tasks.length > shown ? () => setShown(shown * 3) : null,
     showFewer: Math.min(shown, tasks.length) > SHOWN_FOLDED ? () => setShown(SHOWN_FOLDED) : null,
   };

@@ -1,15 +1,32 @@
 import type { Side } from '../../../domain/model/engagements';
 import type { PublishedNeed } from '../../../domain/model/events';
+import { UNDELIVERED } from '../../../domain/workflow';
 import { ANYWHERE, listAt, listIn, type Filter } from './sources';
 
-export const engagementsWaitingOn = (userId: string, side: Side) =>
+const getWaitingFilters = (userId: string, side: Side): Filter[] => [
+  [side === 'organizer' ? 'ownerId' : 'providerId', '==', userId],
+  ['waitingOn', 'array-contains', userId],
+];
+
+/** Undelivered engagements whose next step `userId` owes, soonest event first. */
+export const listStepsBeforeDelivery = (userId: string, side: Side) =>
   listIn(
     'engagements',
-    [
-      [side === 'organizer' ? 'ownerId' : 'providerId', '==', userId],
-      ['waitingOn', 'array-contains', userId],
-    ],
-    ['createdAt', 'desc'],
+    [...getWaitingFilters(userId, side), ['status', 'in', UNDELIVERED]],
+    ['event.startAt', 'asc'],
+  );
+
+/**
+ * The other engagements whose next step `userId` owes: completions to confirm ('delivered' sorts
+ * before 'completed' in descending order), then unpaid balances, then reviews.
+ */
+export const listStepsAfterDelivery = (userId: string, side: Side) =>
+  listIn(
+    'engagements',
+    [...getWaitingFilters(userId, side), ['status', 'not-in', UNDELIVERED]],
+    ['status', 'desc'],
+    ['balancePaid', 'asc'],
+    ['event.startAt', 'asc'],
   );
 
 export const needsWithOffers = (ownerId: string) =>
