@@ -244,6 +244,21 @@ test('a request shows that its booking was cancelled', async ({ market, phoneOf 
   await phone.sees(/^Cancelled$/);
 });
 
+test('My Bids shows an accepted bid as cancelled once its booking is', async ({
+  market,
+  phoneOf,
+}) => {
+  const { organizer, provider, engagementId } = await market.booking();
+  await organizer.call('cancelEngagement', { engagementId, reason: 'plans_changed', note: '' });
+  const phone = await phoneOf(provider);
+
+  await phone.tab('Bookings');
+  await phone.choose('Bids');
+
+  await expect(phone.card('Olive Hart')).toContainText('Cancelled');
+  await expect(phone.card('Olive Hart')).not.toContainText('Accepted');
+});
+
 test('a planner who offers no service is led to the service fields', async ({
   market,
   phoneOf,

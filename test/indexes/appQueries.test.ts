@@ -36,6 +36,7 @@ const box = { minLat: 0, maxLat: 1, minLng: 0, maxLng: 1 };
 const listSources = () => [
   ...['all', 'pending'].map(status => bids.bidsBy(userId, status)),
   ...SIDES.flatMap(side => Object.values(engagements.engagementsOf(userId, side))),
+  engagements.listCancelledEngagements(userId, 0),
   ...[null, 'open'].flatMap(group =>
     [null, 'acme'].map(clientKey => events.eventsOf(userId, group, clientKey)),
   ),
@@ -69,7 +70,8 @@ const listSources = () => [
   threads.unreadThreads(userId),
   threads.threadOn('offer', userId),
   threads.messagesOn('offer'),
-  ...SIDES.map(side => todo.engagementsWaitingOn(userId, side)),
+  ...SIDES.map(side => todo.listStepsBeforeDelivery(userId, side)),
+  ...SIDES.map(side => todo.listStepsAfterDelivery(userId, side)),
   todo.needsWithOffers(userId),
   todo.unseenRevisions(userId),
   todo.counteredBids(userId),

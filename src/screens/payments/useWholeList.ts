@@ -3,11 +3,11 @@ import type { Live } from '../../hooks/useLive';
 import { usePaged } from '../../hooks/usePaged';
 import type { ListSource } from '../../services/api/sources';
 
-const USUALLY_ENOUGH = 50;
+const PAGE_SIZE = 50;
 
 /** Every row of a short list, or none yet: a sum over part of it would be wrong. */
-export function useWholeList<Row>(list: ListSource<Row>): Live<Row[]> {
-  const { hasMore, loadMore, data, ...live } = usePaged(list, USUALLY_ENOUGH);
+export function useWholeList<Row>(list: ListSource<Row> | null): Live<Row[]> {
+  const { hasMore, loadMore, data, ...live } = usePaged(list, PAGE_SIZE);
   useEffect(() => {
     if (hasMore) loadMore();
   });

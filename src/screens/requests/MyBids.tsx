@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BID_STATUSES } from '../../../domain/model/bids';
+import { BID_STATUSES, type Bid } from '../../../domain/model/bids';
 import { Blank } from '../../components/Blank';
 import { ChipGroup } from '../../components/Chips';
 import { PagedList } from '../../components/PagedList';
@@ -9,7 +9,9 @@ import { useCounts } from '../../hooks/useCounts';
 import { useMe } from '../../hooks/useMe';
 import { usePaged } from '../../hooks/usePaged';
 import { bidsBy } from '../../services/api/bids';
+import { BookingRow } from '../bookings/BookingRow';
 import { BidRow } from './BidRow';
+import { useCancelledBookings } from './useCancelledBookings';
 
 const FILTERS = ['all', ...BID_STATUSES] as const;
 
@@ -20,6 +22,7 @@ export function MyBids({ header }: { header?: ReactNode }) {
   const me = useMe();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const bids = usePaged(bidsBy(me.id, filter));
+  const cancelledBookings = useCancelledBookings(bids.data);
   const counts = useCounts(
     Object.fromEntries(FILTERS.map(name => [name, bidsBy(me.id, name)])),
     bids,
@@ -30,11 +33,17 @@ export function MyBids({ header }: { header?: ReactNode }) {
     count: counts[value],
   }));
 
+  function renderRow(bid: Bid) {
+    const cancelledBooking = cancelledBookings.get(bid.id);
+    if (cancelledBooking) return <BookingRow engagement={cancelledBooking} side="provider" />;
+    return <BidRow bid={bid} />;
+  }
+
   return (
     <PagedList
       rowsPerScreen={3}
       list={bids}
-      renderRow={bid => <BidRow bid={bid} />}
+      renderRow={renderRow}
       header={
         <>
           {header}

@@ -22,6 +22,18 @@ export function engagementsOf(userId: string, side: Side) {
   };
 }
 
+/** The cancelled engagements of `providerId` that were created at or after `createdFrom`. */
+export const listCancelledEngagements = (providerId: string, createdFrom: number) =>
+  listIn(
+    'engagements',
+    [
+      ['providerId', '==', providerId],
+      ['status', '==', 'cancelled'],
+      ['createdAt', '>=', createdFrom],
+    ],
+    ['createdAt', 'desc'],
+  );
+
 export const confirmBooking = caller('confirmBooking');
 export const reconfirm = caller('reconfirm');
 export const markDelivered = caller('markDelivered');
