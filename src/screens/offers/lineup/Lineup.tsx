@@ -12,10 +12,10 @@ import { bookedForEvent, eventById, needsOfEvent } from '../../../services/api/e
 import { pendingOffersOfEvent } from '../../../services/api/offers';
 import { useMarkSeen } from '../useMarkSeen';
 import { BookDialog } from './BookDialog';
+import { LineupFooter } from './LineupFooter';
 import { shownOffers, SpotCard } from './SpotCard';
 import { spotsOf } from './spots';
 import { Suggestions } from './Suggestions';
-import { Tally } from './Tally';
 import { useLineup } from './useLineup';
 
 type Records = Parameters<typeof spotsOf>;
@@ -58,10 +58,10 @@ function Board({ live, records }: { live: Live<unknown>; records: Records }) {
       fixed
       footer={
         spots.length > 0 && (
-          <Tally
+          <LineupFooter
             event={event}
-            spots={spots}
             lineup={lineup}
+            hasOffers={spots.some(spot => spot.offers.length > 0)}
             onBook={() => setBooking(lineup.picks)}
           />
         )

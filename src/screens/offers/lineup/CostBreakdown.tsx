@@ -1,30 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { totalIn } from '../../../../domain/lineup';
 import type { Event } from '../../../../domain/model/events';
-import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Layout';
 import { Meter } from '../../../components/Meter';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useFormat } from '../../../hooks/useFormat';
-import type { Spot } from './spots';
 import { Totals } from './Totals';
 import type { LineupState } from './useLineup';
 
-interface Props {
+export interface CostProps {
   event: Event;
-  spots: Spot[];
   lineup: LineupState;
-  onBook(): void;
 }
 
-/** The figures that follow the ticks, above the button that books them. */
-export function Tally({
+/** The lineup's total, deposits and budget use, and why the last booking attempt failed. */
+export function CostBreakdown({
   event: { budget, currency },
-  spots,
   lineup: { picks, booked, setback },
-  onBook,
-}: Props) {
+}: CostProps) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -44,14 +38,6 @@ export function Tally({
           tone="error"
           title={t('lineup.nothingBooked')}
           text={`${format.name(setback.bid.provider)}: ${format.refusal(setback.refusal)}`}
-        />
-      )}
-      {spots.some(({ offers }) => offers.length > 0) && (
-        <Button
-          needsConnection
-          label={t('lineup.book.button')}
-          disabledBecause={picks.length === 0 ? t('lineup.book.tickFirst') : null}
-          onPress={onBook}
         />
       )}
     </>
