@@ -1,36 +1,31 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { CURRENCIES, currencyFacts } from '../../../domain/money';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useTranslator } from '../../hooks/useTranslator';
 import { MenuRow } from '../Menu';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
+import { getCurrencyName, searchCurrencies } from './currencyNames';
 import { Field, useField, type Bound } from './Field';
 import { PickerBox } from './PickerBox';
 import { TextBox } from './TextField';
 
-const COMMON = ['USD', 'EUR', 'GBP', 'MXN', 'CAD', 'AUD'];
-
-function currenciesLike(query: string): string[] {
-  const fits = (code: string) => {
-    const { name, native, symbol } = currencyFacts(code);
-    return `${code} ${name} ${native} ${symbol}`.toUpperCase().includes(query);
-  };
-  return [...CURRENCIES.filter(code => code.startsWith(query)), ...CURRENCIES.filter(fits)];
-}
+const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'MXN', 'CAD', 'AUD'];
 
 export function CurrencyField<Values extends FieldValues, Output>({
   hint,
   ...bound
 }: { hint?: string } & Bound<Values, string, Output>) {
   const t = useTranslator();
+  const language = useLanguage();
   const { value, onChange, error } = useField<Values, string, Output>(bound);
   const [query, setQuery] = useState<string | null>(null);
   const label = t('common.currency.label');
-  const wanted = query?.trim().toUpperCase();
-  const shown = [...new Set(wanted ? currenciesLike(wanted) : [value, ...COMMON])];
+  const codes = query?.trim()
+    ? searchCurrencies(query, language)
+    : [...new Set([value, ...COMMON_CURRENCIES])];
 
-  const choose = (code: string) => {
+  const selectCurrency = (code: string) => {
     setQuery(null);
     onChange(code);
   };
@@ -39,7 +34,7 @@ export function CurrencyField<Values extends FieldValues, Output>({
       <PickerBox
         label={label}
         icon="cash-multiple"
-        text={`${value} · ${currencyFacts(value).native}`}
+        text={`${value} · ${getCurrencyName(value, language)}`}
         invalid={Boolean(error)}
         onPress={() => setQuery('')}
       />
@@ -52,16 +47,16 @@ export function CurrencyField<Values extends FieldValues, Output>({
             value={query}
             onChange={setQuery}
           />
-          {shown.map(code => (
+          {codes.map(code => (
             <MenuRow
               key={code}
               icon={code === value ? 'check-circle' : 'circle-outline'}
               title={code}
-              subtitle={currencyFacts(code).native}
-              onPress={() => choose(code)}
+              subtitle={getCurrencyName(code, language)}
+              onPress={() => selectCurrency(code)}
             />
           ))}
-          {shown.length === 0 && <Text colour="quiet">{t('common.currency.none')}</Text>}
+          {codes.length === 0 && <Text colour="quiet">{t('common.currency.none')}</Text>}
         </Sheet>
       )}
     </Field>

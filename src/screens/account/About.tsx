@@ -16,6 +16,7 @@ const CREDITS = [
   },
   { source: 'mapbox', icon: 'map-outline', url: 'https://www.mapbox.com/about/maps' },
   { source: 'osm', icon: 'road-variant', url: 'https://www.openstreetmap.org/copyright' },
+  { source: 'cldr', icon: 'translate', url: 'https://cldr.unicode.org' },
   { source: 'inter', icon: 'format-font', url: 'https://github.com/rsms/inter' },
   { source: 'icons', icon: 'shape-outline', url: 'https://pictogrammers.com/library/mdi/' },
 ] as const;
