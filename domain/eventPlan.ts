@@ -1,6 +1,6 @@
 import type { EventPlan, PlannedNeed } from './actions/events';
 import { datesDiffer, placesDiffer } from './eventViews';
-import { needKeyOf, type Event, type Need } from './model/events';
+import { needKeyOf, type Event, type EventRecords, type Need } from './model/events';
 import type { Refusal } from './refusals';
 
 function faultsAmong(checks: [broken: boolean, code: Refusal['code'], field: string][]): Refusal[] {
@@ -67,4 +67,10 @@ export function planOf(event: Event, needs: Need[]): EventPlan {
       return { key: needKeyOf(need), category, note, budgetCap };
     }),
   };
+}
+
+/** The plan that the editor shows, which omits closed needs. */
+export function getEditablePlan({ event, needs }: EventRecords): EventPlan {
+  const editableNeeds = needs.filter(({ status }) => status !== 'closed');
+  return planOf(event, editableNeeds);
 }

@@ -22,6 +22,7 @@ export type EventRefusal =
   | 'end_in_past'
   | 'needs_required'
   | 'already_published'
+  | 'edit_conflict'
   | 'not_published'
   | 'event_closed'
   | 'currency_locked'
@@ -36,6 +37,7 @@ export const EVENT_LIMITS = {
   needs: 20,
   note: 500,
   client: 60,
+  basePlans: 10,
 };
 
 export const needFields = {
@@ -66,8 +68,16 @@ const plan = v.strictObject(eventFields);
 export type EventPlan = v.InferOutput<typeof plan>;
 export type PlannedNeed = EventPlan['needs'][number];
 
+/**
+ * The versions of an event that a plan may replace, oldest first: the one that its form was based on,
+ * then the device's own saves that may have reached the server since. Null if they are unknown.
+ */
+const basePlans = v.nullable(listOf(plan, EVENT_LIMITS.basePlans));
+export type BasePlans = v.InferOutput<typeof basePlans>;
+
 const roles = ORGANIZERS;
-const plannedEvent = v.strictObject({ eventId: id, plan });
+/** A stored outbox entry may lack `basePlans`, and then replaces any version. */
+const plannedEvent = v.strictObject({ eventId: id, plan, basePlans: v.optional(basePlans) });
 
 export const eventActions = {
   saveDraft: action({ roles, input: plannedEvent }),

@@ -19,6 +19,8 @@ interface FormOptions<Values, Output> {
   initial: Values;
   /** Keeps what is typed under this key until it is sent, so it survives leaving and restarts. */
   rememberAs?: string;
+  /** Used instead of `initial` for the fields that a remembered form lacks. */
+  restoredDefaults?: Partial<Values>;
 }
 
 export type SchemaForm<Values extends FieldValues, Output> = UseFormReturn<
@@ -37,10 +39,11 @@ export function useSchemaForm<Values extends FieldValues, Output>({
   schema,
   initial,
   rememberAs,
+  restoredDefaults,
 }: FormOptions<Values, Output>): SchemaForm<Values, Output> {
   const [kept, setKept] = useState(() => (rememberAs ? recall<Values>(rememberAs) : undefined));
   const form = useForm<Values, unknown, Output>({
-    defaultValues: { ...initial, ...kept } as DefaultValues<Values>,
+    defaultValues: { ...initial, ...(kept && restoredDefaults), ...kept } as DefaultValues<Values>,
     resolver: (values, ...rest) =>
       valibotResolver(schema(values) as v.GenericSchema<Values, Output>)(values, ...rest),
   });

@@ -6,7 +6,8 @@ import { Refused } from '../../../domain/refusals';
 import type { Commit } from '../core/commit';
 import type { CallerCommit, Handler } from '../core/handlers';
 import { Dossier, openDossier } from './dossier';
-import { factsOf, newEvent, newNeed } from './records';
+import { requireNoEditConflict } from './editConflict';
+import { factsOf, newEvent, newNeed, normalizePlan } from './records';
 
 export const saveDraft: Handler<'saveDraft'> = (commit, input) => writePlan(commit, input, 'draft');
 
@@ -34,17 +35,19 @@ async function ownEventIfAny(commit: CallerCommit, eventId: string) {
 
 async function writePlan(
   commit: CallerCommit,
-  { eventId, plan }: InputOf<'saveDraft'>,
+  input: InputOf<'saveDraft'>,
   purpose: 'draft' | 'publish',
 ) {
+  const { eventId, plan } = input;
   const stored = await ownEventIfAny(commit, eventId);
   const blank = { event: newEvent(commit, eventId, plan), needs: [], engagements: [] };
   const dossier = stored ? await openDossier(commit, stored) : new Dossier(commit, blank, null);
   const { event } = dossier;
   if (event.status !== 'draft') {
-    if (isEqual(planOf(event, dossier.needs), { ...plan, ...factsOf(plan) })) return;
+    if (isEqual(planOf(event, dossier.needs), normalizePlan(plan))) return;
     throw new Refused('already_published');
   }
+  if (stored) requireNoEditConflict(dossier, input);
   const [fault] = faultsInPlan(plan, purpose, commit.now);
   if (fault) throw new Refused(fault.code, fault);
 

@@ -9,20 +9,23 @@ import { Refused } from '../../../domain/refusals';
 import type { Handler } from '../core/handlers';
 import { recordStep } from '../engagements/moves';
 import { openPublishedEvent, type Dossier } from './dossier';
+import { requireNoEditConflict } from './editConflict';
 import { factsOf, newNeed } from './records';
 
 /** Pending bids follow in `syncNeed`, which flags them when it sees the higher revision. */
-export const editEvent: Handler<'editEvent'> = async (commit, { eventId, plan, removedKeys }) => {
+export const editEvent: Handler<'editEvent'> = async (commit, input) => {
+  const { eventId, plan, removedKeys } = input;
   const dossier = await openPublishedEvent(commit, eventId);
   const { event, needs, stored } = dossier;
   if (!isOngoing(event, commit.now)) throw new Refused('event_closed');
+  requireNoEditConflict(dossier, input);
   const [fault] = faultsInEdit(plan, event, needs, commit.now);
   if (fault) throw new Refused(fault.code, fault);
 
   const moves = movesEvent(plan, event);
   const known = new Map(needs.map(need => [needKeyOf(need), need]));
   Object.assign(event, factsOf(plan));
-  for (const { key, ...wanted } of plan.needs) Object.assign(known.get(key) ?? {}, wanted);
+  for (const { key, ...fields } of plan.needs) Object.assign(known.get(key) ?? {}, fields);
   if (moves) announceMove(dossier);
   else if (!isEqual([event, needs], [stored?.event, stored?.needs]))
     dossier.log('edited', 'organizer');

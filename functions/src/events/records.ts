@@ -8,6 +8,9 @@ export const factsOf = ({ needs, ...facts }: EventPlan) => ({
   timeZone: facts.place?.timeZone ?? facts.timeZone,
 });
 
+/** `plan` as it reads back once it is stored. */
+export const normalizePlan = (plan: EventPlan): EventPlan => ({ ...plan, ...factsOf(plan) });
+
 export function newEvent({ user, now }: CallerCommit, id: string, plan: EventPlan): Event {
   return {
     ...factsOf(plan),
@@ -30,9 +33,9 @@ export function newEvent({ user, now }: CallerCommit, id: string, plan: EventPla
   };
 }
 
-export function newNeed(event: Event, { key, ...wanted }: PlannedNeed): Need {
+export function newNeed(event: Event, { key, ...fields }: PlannedNeed): Need {
   return {
-    ...wanted,
+    ...fields,
     id: needIdOf(event.id, key),
     eventId: event.id,
     ownerId: event.ownerId,

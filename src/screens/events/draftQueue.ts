@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
-import type { EventPlan } from '../../../domain/actions/events';
+import { EVENT_LIMITS, type BasePlans, type EventPlan } from '../../../domain/actions/events';
 import { readCache, writeCache } from '../../services/storage/cache';
-import { discardParcel, post, useOutbox, type Parcel } from '../../store/outbox';
+import { discardParcel, isRefused, post, useOutbox, type Parcel } from '../../store/outbox';
 import { forget } from '../../store/remembered';
 
 export type DraftParcel = Parcel<'saveDraft' | 'deleteDraft'>;
@@ -30,9 +30,24 @@ export const lastKnownDraft = (eventId: string) => readCache<EventPlan>(`draft/$
 export const noteDraft = (eventId: string, plan: EventPlan | null) =>
   writeCache(`draft/${eventId}`, plan);
 
-export function queueDraft(eventId: string, plan: EventPlan): Promise<void> {
+/** `basePlans` is empty for a new draft. */
+export function queueDraft(
+  eventId: string,
+  plan: EventPlan,
+  basePlans: BasePlans = [],
+): Promise<void> {
   noteDraft(eventId, plan);
-  return replaceQueued({ action: 'saveDraft', input: { eventId, plan } });
+  return replaceQueued({ action: 'saveDraft', input: { eventId, plan, basePlans } });
+}
+
+/** The base plans of a form that continues `queued`, which may reach the server unless it was refused. */
+export function getBasePlansAfter(queued: Parcel<'saveDraft'>): BasePlans {
+  const { plan, basePlans = null } = queued.input;
+  if (!basePlans || isRefused(queued)) return basePlans;
+  const plans = [...basePlans, plan];
+  // Index 0 is kept because it is the stored version for as long as the device is offline.
+  if (plans.length > EVENT_LIMITS.basePlans) plans.splice(1, 1);
+  return plans;
 }
 
 export function queueDeletion(eventId: string): Promise<void> {

@@ -21,13 +21,13 @@ export function DraftButtons({ form, purpose, subject }: Props) {
 
   const actions = {
     draft: useSubmit(form, async plan => {
-      await queueDraft(eventId, plan);
+      await queueDraft(eventId, plan, form.getValues('basePlans'));
       if (subject.published) retireDraft(subject.eventId);
       showToast(t('events.editor.draftSaved'));
       navigation.popTo('Tabs', { screen: 'MyEvents' });
     }),
     publish: useSubmit(form, async plan => {
-      await publishEvent({ eventId, plan });
+      await publishEvent({ eventId, plan, basePlans: form.getValues('basePlans') });
       retireDraft(subject.eventId);
       showToast(t('events.editor.published'));
       navigation.popTo('EventDetail', { eventId });

@@ -29,7 +29,7 @@ function NewEvent({ prefill }: Prefilled) {
   return (
     <EventForm
       key={eventId}
-      subject={{ eventId, formKey: getNewEventFormKey(eventId), prefill }}
+      subject={{ eventId, formKey: getNewEventFormKey(eventId), basePlans: [], prefill }}
       onStartOver={() => setEventId(newId())}
     />
   );
@@ -38,12 +38,14 @@ function NewEvent({ prefill }: Prefilled) {
 function SavedEvent({ eventId, prefill }: Prefilled & { eventId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { opening, published } = useOpeningPlan(eventId);
+  const { opening, ...records } = useOpeningPlan(eventId);
   useLayoutEffect(() => navigation.setOptions({ title: t('events.editEvent') }), [navigation, t]);
   return (
     <Loaded live={opening}>
-      {plan => (
-        <EventForm subject={{ eventId, formKey: formKeyOf(eventId), plan, published, prefill }} />
+      {openingPlan => (
+        <EventForm
+          subject={{ eventId, formKey: formKeyOf(eventId), prefill, ...openingPlan, ...records }}
+        />
       )}
     </Loaded>
   );

@@ -5,6 +5,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { DeleteDraftDialog } from '../DeleteDraftDialog';
 import { DiscardDialog } from '../DiscardDialog';
+import { ConflictNotice } from './ConflictNotice';
 import { DraftButtons } from './DraftButtons';
 import { BasicsCard, BudgetCard, VisibilityCard } from './FactCards';
 import { NeedsCard } from './NeedsCard';
@@ -15,7 +16,7 @@ import { WhenAndWhereCard } from './WhenAndWhereCard';
 export function EventForm({ subject, onStartOver }: { subject: Subject; onStartOver?(): void }) {
   const { t } = useTranslation();
   const { eventId, plan, published } = subject;
-  const { form, purpose, editing } = usePlanForm(subject);
+  const { form, purpose, editing, remoteChanges } = usePlanForm(subject);
   const [deleting, setDeleting] = useState(false);
   const storedNeeds = editing?.needs ?? [];
   const startOver = () => {
@@ -23,10 +24,19 @@ export function EventForm({ subject, onStartOver }: { subject: Subject; onStartO
     onStartOver?.();
   };
 
-  const footer = editing ? (
+  const saveButtons = editing ? (
     <SaveChanges form={form} records={editing} />
   ) : (
     <DraftButtons form={form} purpose={purpose} subject={subject} />
+  );
+  const footer = remoteChanges.conflicts ? (
+    <ConflictNotice
+      conflicts={remoteChanges.conflicts}
+      onCompare={remoteChanges.refreshConflicts}
+      onResolve={remoteChanges.resolveConflicts}
+    />
+  ) : (
+    saveButtons
   );
   return (
     <Screen footer={footer}>

@@ -31,7 +31,8 @@ export function SaveChanges({ form, records }: Pick<PlanForm, 'form'> & { record
   const eventId = records.event.id;
 
   const save = useSubmit(form, async plan => {
-    await editEvent({ eventId, plan, removedKeys: form.getValues('removedKeys') });
+    const { basePlans, removedKeys } = form.getValues();
+    await editEvent({ eventId, plan, basePlans, removedKeys });
     retireDraft(eventId);
     showToast(t('events.editor.changesSaved'));
     navigation.popTo('EventDetail', { eventId });

@@ -4,6 +4,7 @@ import {
   EVENT_LIMITS,
   eventFields,
   needFields,
+  type BasePlans,
   type EventPlan,
   type PlannedNeed,
 } from '../../../../domain/actions/events';
@@ -25,6 +26,7 @@ export interface PlanValues extends Typed<
 > {
   needs: TypedNeed[];
   removedKeys: string[];
+  basePlans: BasePlans;
 }
 
 export type PlanControl = Control<PlanValues, unknown, EventPlan>;
@@ -48,6 +50,7 @@ export function blankValues({ timeZone, countryCode }: Place, now: number): Plan
     client: '',
     needs: [],
     removedKeys: [],
+    basePlans: [],
   };
 }
 
@@ -107,9 +110,11 @@ export function planSchema(
   return v.config(schema, { abortPipeEarly: false });
 }
 
+/** Reads YYYY-MM-DDTHH:mm as UTC, for arithmetic and formatting that ignore the time zone. */
+export const parseWallClock = (local: string) => Date.parse(`${local}:00Z`);
+
 /** The end that keeps an event's length on the wall clock when its start moves. */
 export function endAfterMove(endAt: string, oldStart: string, newStart: string): string {
-  const clock = (local: string) => Date.parse(`${local}:00Z`);
-  const length = clock(endAt) - clock(oldStart);
-  return length > 0 ? instantToVenueTime(clock(newStart) + length, 'UTC') : endAt;
+  const length = parseWallClock(endAt) - parseWallClock(oldStart);
+  return length > 0 ? instantToVenueTime(parseWallClock(newStart) + length, 'UTC') : endAt;
 }

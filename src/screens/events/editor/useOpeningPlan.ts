@@ -1,42 +1,46 @@
 import { useEffect, useState } from 'react';
-import type { EventPlan } from '../../../../domain/actions/events';
-import { planOf } from '../../../../domain/eventPlan';
+import type { BasePlans, EventPlan } from '../../../../domain/actions/events';
+import { getEditablePlan } from '../../../../domain/eventPlan';
 import type { Live } from '../../../hooks/useLive';
 import { useParcels } from '../../../hooks/useParcels';
-import { lastKnownDraft, noteDraft } from '../draftQueue';
+import { getBasePlansAfter, lastKnownDraft, noteDraft } from '../draftQueue';
 import { useEventRecords } from '../useEventRecords';
+
+interface OpeningPlan {
+  plan: EventPlan;
+  basePlans: BasePlans;
+}
 
 /**
  * The plan that the editor starts from: an unsynced one, else the server's. A saved copy is used
- * only when the server cannot answer, since saving on top of it could undo a later change.
+ * only when the server cannot answer.
  */
 export function useOpeningPlan(eventId: string) {
   const records = useEventRecords(eventId);
   const queued = useParcels('saveDraft').find(({ input }) => input.eventId === eventId);
-  const [held, hold] = useState<EventPlan>();
+  const [opened, setOpened] = useState<OpeningPlan>();
   const { data, fresh, refusal } = records;
   const published = data && data.event.status !== 'draft' ? data : undefined;
 
-  function latest() {
-    const stored =
-      data &&
-      planOf(
-        data.event,
-        data.needs.filter(({ status }) => status !== 'closed'),
-      );
-    if (queued) return queued.input.plan;
+  function getSavedPlan() {
+    const stored = data && getEditablePlan(data);
     if (fresh) return stored;
     if (!refusal) return undefined;
     return published ? stored : (lastKnownDraft(eventId) ?? stored);
   }
-  const plan = held ?? latest();
-  if (plan && !held) hold(plan);
+  function getOpeningPlan() {
+    if (queued) return { plan: queued.input.plan, basePlans: getBasePlansAfter(queued) };
+    const plan = getSavedPlan();
+    return plan && { plan, basePlans: [plan] };
+  }
+  const openingPlan = opened ?? getOpeningPlan();
+  if (openingPlan && !opened) setOpened(openingPlan);
 
   const isDraft = !published;
   useEffect(() => {
-    if (held) noteDraft(eventId, isDraft ? held : null);
-  }, [eventId, held, isDraft]);
+    if (opened) noteDraft(eventId, isDraft ? opened.plan : null);
+  }, [eventId, opened, isDraft]);
 
-  const opening: Live<EventPlan | null> = { ...records, data: plan };
-  return { opening, published };
+  const opening: Live<OpeningPlan | null> = { ...records, data: openingPlan };
+  return { opening, published, serverRecords: fresh && data ? data : undefined };
 }

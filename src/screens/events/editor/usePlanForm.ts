@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { EventPlan } from '../../../../domain/actions/events';
-import { faultsInEdit, faultsInPlan, planOf } from '../../../../domain/eventPlan';
+import type { BasePlans, EventPlan } from '../../../../domain/actions/events';
+import { faultsInEdit, faultsInPlan } from '../../../../domain/eventPlan';
 import { isOngoing } from '../../../../domain/eventStatus';
-import { needKeyOf, type EventRecords } from '../../../../domain/model/events';
+import type { EventRecords } from '../../../../domain/model/events';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMe } from '../../../hooks/useMe';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../../navigation/params';
 import { newId } from '../../../services/api/call';
 import { blankValues, omitExistingNeeds, planSchema, withPlan, type PlanValues } from './planForm';
+import { useRemoteChanges } from './useRemoteChanges';
 
 /** What the editor is open on. */
 export interface Subject {
@@ -17,6 +18,9 @@ export interface Subject {
   formKey: string;
   /** Missing for an event that has never been saved. */
   plan?: EventPlan;
+  basePlans: BasePlans;
+  /** The live records once the server has answered. Cached ones may be older than the form. */
+  serverRecords?: EventRecords;
   /** The live records, once the event is no longer a draft. */
   published?: EventRecords;
   prefill?: Partial<EventPlan>;
@@ -24,11 +28,14 @@ export interface Subject {
 
 export const useEditorNavigation = () => useNavigation<ScreenProps<'EventEditor'>['navigation']>();
 
-export function usePlanForm({ formKey, plan, published, prefill }: Subject) {
+export function usePlanForm(subject: Subject) {
+  const { formKey, plan, basePlans, serverRecords, published, prefill } = subject;
   const { locale } = useFormat();
   const { city } = useMe();
   const navigation = useEditorNavigation();
-  const [initial] = useState(() => withPlan(blankValues(city!, Date.now()), plan ?? {}, locale));
+  const [initial] = useState(() =>
+    withPlan({ ...blankValues(city!, Date.now()), basePlans }, plan ?? {}, locale),
+  );
   /** Which button was pressed last, since a draft may lack what publishing needs. */
   const purpose = useRef<'draft' | 'publish'>('draft');
   const editing = published && isOngoing(published.event, Date.now()) ? published : undefined;
@@ -41,6 +48,7 @@ export function usePlanForm({ formKey, plan, published, prefill }: Subject) {
     schema: values => planSchema(values, locale, faultsIn),
     initial,
     rememberAs: formKey,
+    restoredDefaults: { basePlans: plan ? null : [] },
   });
 
   // `reset` stores nothing, so a prefill that is left unedited does not return in a later form.
@@ -54,25 +62,11 @@ export function usePlanForm({ formKey, plan, published, prefill }: Subject) {
     if (prefill) applyPrefill(prefill);
   }, [prefill]);
 
-  /** Shows needs that were added since the form was filled in, and drops those that were closed. */
-  const followNeeds = useEffectEvent(({ event, needs }: EventRecords) => {
-    const values = form.getValues();
-    const closedKeys = needs.filter(({ status }) => status === 'closed').map(needKeyOf);
-    const seenKeys = [...values.needs.map(({ key }) => key), ...closedKeys];
-    const removedKeys = values.removedKeys.filter(key =>
-      needs.some(need => needKeyOf(need) === key && need.status === 'open'),
-    );
-    const unseen = needs.filter(need => ![...seenKeys, ...removedKeys].includes(needKeyOf(need)));
-    const kept = values.needs.filter(({ key }) => !closedKeys.includes(key));
-    if (unseen.length === 0 && kept.length === values.needs.length) return;
-    const added = { needs: planOf(event, unseen).needs };
-    form.reset(withPlan({ ...values, needs: kept, removedKeys }, added, locale));
-  });
-  useEffect(() => {
-    if (editing) followNeeds(editing);
-  }, [editing]);
+  // The form of an event that is over makes a new event, so it no longer follows the stored one.
+  const isOver = published && !editing;
+  const remoteChanges = useRemoteChanges(form, isOver ? undefined : serverRecords);
 
-  return { form, purpose, editing };
+  return { form, purpose, editing, remoteChanges };
 }
 
 export type PlanForm = ReturnType<typeof usePlanForm>;

@@ -1,0 +1,18 @@
+import { isEqual } from 'es-toolkit';
+import type { InputOf } from '../../../domain/actions';
+import { getEditablePlan } from '../../../domain/eventPlan';
+import type { EventRecords } from '../../../domain/model/events';
+import { Refused } from '../../../domain/refusals';
+import { normalizePlan } from './records';
+
+/** Refuses a `plan` that would replace a version of `records` that its sender has not seen. */
+export function requireNoEditConflict(
+  records: EventRecords,
+  { plan, basePlans }: InputOf<'saveDraft'>,
+): void {
+  if (basePlans === undefined) return;
+  const storedPlan = getEditablePlan(records);
+  const seenPlans = [...(basePlans ?? []), plan];
+  if (!seenPlans.some(seenPlan => isEqual(normalizePlan(seenPlan), storedPlan)))
+    throw new Refused('edit_conflict');
+}
