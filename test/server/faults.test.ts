@@ -121,6 +121,18 @@ test.each([
     'blocks the organizer',
     (provider, { id }) => provider.call('setBlocked', { userId: id, blocked: true }),
   ],
+  [
+    'changes their category',
+    provider =>
+      provider.call('saveProfile', {
+        ...provider.profile,
+        service: { ...provider.profile.service, category: 'decor' },
+      }),
+  ],
+  [
+    'moves away',
+    provider => provider.call('saveProfile', { ...provider.profile, city: market.townAway(200) }),
+  ],
 ])('a provider who %s during a slow fan-out keeps no match', async (_, becomeIneligible) => {
   const [organizer, provider] = [await market.join('owner'), await market.join('vendor')];
   await organizer.call('publishEvent', { eventId: 'gala', plan: market.plan() });

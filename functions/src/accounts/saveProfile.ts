@@ -9,6 +9,7 @@ import { categoriesFor, isProvider } from '../../../domain/roles';
 import type { CallerCommit, Handler } from '../core/handlers';
 import { consumeRateLimit } from '../core/rates';
 import { enqueue } from '../jobs/enqueue';
+import { enqueueRematch } from '../matching/enqueueRematch';
 import { saveUser } from './copies';
 
 export const saveProfile: Handler<'saveProfile'> = async (commit, { service, ...about }) => {
@@ -54,5 +55,6 @@ async function saveService(
     commit.set(db.doc('providerSettings', user.id), defaultProviderSettings(user.id, user.role));
   if (before && isEqual(matchedOn(before), matchedOn(profile))) return;
   await consumeRateLimit(commit, 'serviceArea');
-  enqueue(commit, 'matchProvider', { providerId: user.id });
+  if (before) enqueueRematch(commit, user.id);
+  else enqueue(commit, 'matchProvider', { providerId: user.id });
 }

@@ -6,8 +6,8 @@ import { enqueue } from '../jobs/enqueue';
 const SECOND_PASS_DELAY = 10 * MINUTE;
 
 /**
- * Rematches a provider after a block, suspension or deletion. A `syncNeed` job that is already
- * running may still write a match from what it read earlier, and the second pass removes that match.
+ * Rematches a provider after a profile edit, block, suspension or deletion. A `syncNeed` job that is
+ * already running may still write a match from what it read earlier, which the second pass corrects.
  */
 export function enqueueRematch(writer: Writer, providerId: string): void {
   enqueue(writer, 'matchProvider', { providerId });
