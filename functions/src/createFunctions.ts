@@ -14,6 +14,8 @@ import type { Job } from './jobs/kinds';
 import { runDueJobs, runJob } from './jobs/runJobs';
 import { servePicture } from './photos/pictures';
 
+export const SCHEDULE_CONCURRENCY = 10;
+
 /** The backend of the Firebase project that this process runs in. */
 export function createBackend(adaptersFor: (db: Database) => Adapters): Backend {
   const app = initializeApp();
@@ -59,8 +61,12 @@ export function createFunctions(backend: Backend) {
       },
     ),
 
-    schedule: onSchedule({ schedule: 'every 5 minutes', timeoutSeconds: 290 }, async () => {
-      await runDueJobs(backend);
-    }),
+    // The memory allows for several retried fan-outs at once.
+    schedule: onSchedule(
+      { schedule: 'every 5 minutes', timeoutSeconds: 290, memory: '2GiB' },
+      async () => {
+        await runDueJobs(backend, { concurrency: SCHEDULE_CONCURRENCY });
+      },
+    ),
   };
 }

@@ -1,3 +1,5 @@
+import { forEachAsync } from 'es-toolkit';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { HOUR, MINUTE } from '../../../domain/time';
 import { JOBS } from '../areas';
@@ -36,21 +38,23 @@ export async function runJob(backend: Backend, jobId: string, job: Job): Promise
   }
 }
 
-/** The schedule: runs every job whose time has come. One that fails does not stop the rest. */
-export async function runDueJobs(backend: Backend): Promise<{ ran: number; failures: unknown[] }> {
+/** Runs every due job, oldest first and `concurrency` at a time. A failure does not stop the rest. */
+export async function runDueJobs(
+  backend: Backend,
+  { concurrency = 1 } = {},
+): Promise<{ ran: number; failures: unknown[] }> {
   const due = jobsIn(backend.db).where('runAt', '<=', backend.clock()).orderBy('runAt');
   const failures: unknown[] = [];
   let ran = 0;
-  for await (const page of pagesOf(due)) {
-    for (const job of page) {
-      try {
-        await runJob(backend, job.id, job.data());
-        ran += 1;
-      } catch (error) {
-        logger.error(`Job ${job.id} (${job.data().kind}) failed`, error);
-        failures.push(error);
-      }
+  const runAndRecord = async (job: QueryDocumentSnapshot<Job>) => {
+    try {
+      await runJob(backend, job.id, job.data());
+      ran += 1;
+    } catch (error) {
+      logger.error(`Job ${job.id} (${job.data().kind}) failed`, error);
+      failures.push(error);
     }
-  }
+  };
+  for await (const page of pagesOf(due)) await forEachAsync(page, runAndRecord, { concurrency });
   return { ran, failures };
 }
