@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import {
   copyFileSync,
@@ -86,10 +86,27 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
   });
   const exited = once(cli, 'exit');
   void exited.then(() => fail(new SetupError(`The emulators stopped. See ${log}.`)));
-  onStop(() => cli.kill('SIGINT') && exited);
+  const watchdog = startWatchdog(cli);
+  onStop(() => {
+    watchdog.stdin.end();
+    return exited;
+  });
 
   await untilAnswering(`${functionsUrlOf(LOOPBACK, ports)}/marketplace`, log);
   pointAt(ports);
+}
+
+/**
+ * Starts a process that interrupts `cli` when its stdin closes. That also happens if this process
+ * is killed: tsx sends it SIGKILL when it is too busy to handle SIGINT or SIGTERM within 60 ms.
+ */
+function startWatchdog(cli: ChildProcess) {
+  const watchdog = spawn('sh', ['-c', `read line; kill -INT ${cli.pid}`], {
+    detached: true,
+    stdio: ['pipe', 'ignore', 'ignore'],
+  });
+  cli.on('exit', () => watchdog.kill());
+  return watchdog;
 }
 
 async function buildFunctions(
