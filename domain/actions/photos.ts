@@ -39,7 +39,8 @@ export const albumTitle = text(1, PHOTO_LIMITS.albumTitle);
 export const PHOTO_FATES = ['keep', 'delete'] as const;
 
 const roles = BIDDERS;
-const upload = { endpoint: 'photos', rate: 'upload' } as const;
+/** The handlers consume the `upload` rate, so that a repeated upload does not count. */
+const upload = { endpoint: 'photos' } as const;
 /** A null album is the gallery. */
 const filing = { photoId: id, albumId: v.nullable(id) };
 const titledAlbum = v.strictObject({ albumId: id, title: albumTitle });

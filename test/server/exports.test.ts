@@ -1,3 +1,4 @@
+import { LARGE_EXPORT_ROW_COUNT } from '../../functions/src/payments/exports';
 import { AWKWARD_TITLES, callOff, DECLINED } from '../support/books';
 import { market, outcomeOf } from '../support/serverTest';
 
@@ -63,6 +64,19 @@ test("an event's CSV has its charges and refunds; a provider's has all of theirs
     expect.stringContaining('Anticipo,JPY,2001,0,,'),
   ]);
 });
+
+test.each([LARGE_EXPORT_ROW_COUNT, LARGE_EXPORT_ROW_COUNT + 5])(
+  'a CSV of %i charges lists each once',
+  async chargeCount => {
+    const { provider, engagementId } = await market.booking('deposit_paid');
+    await market.cloneCharge(engagementId, chargeCount - 1);
+    const expectedRefs = (await market.list('payments')).map(({ providerRef }) => providerRef);
+
+    const [, ...rows] = rowsOf(await provider.call('exportEarnings', {}));
+
+    expect(rows.map(row => row.split(',').at(-1)).sort()).toEqual(expectedRefs.sort());
+  },
+);
 
 test('titles stay text in both files, and a formula is never one', async () => {
   const people = {

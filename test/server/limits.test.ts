@@ -1,6 +1,7 @@
 import { newId } from '../../dev/actors';
 import { RATES } from '../../domain/rates';
 import { DAY, MINUTE } from '../../domain/time';
+import { LARGE_EXPORT_ROW_COUNT } from '../../functions/src/payments/exports';
 import { ONE_PIXEL_GIF } from '../model/commands/photos';
 import { revise } from '../support/bidders';
 import { market, outcomeOf } from '../support/serverTest';
@@ -9,6 +10,8 @@ afterEach(() => jest.restoreAllMocks());
 
 /** For each rate, a call that counts towards it. `index` makes each call differ from the last. */
 const RATED_CALLS = {
+  newDraft: ({ organizer, event }) =>
+    organizer.call('saveDraft', { eventId: newId(), plan: event.plan }),
   publish: ({ organizer, event }) =>
     organizer.call('publishEvent', { eventId: newId(), plan: event.plan }),
   edit: ({ organizer, event }, index) =>
@@ -16,6 +19,11 @@ const RATED_CALLS = {
   bid: ({ provider, pendingBid }, index) =>
     revise(market, provider, pendingBid, { price: index * 100_00 }),
   pay: ({ organizer, engagementId }) => organizer.call('createIntent', { engagementId }),
+  async largeExport({ organizer, provider, engagementId }, index) {
+    if (index === 1) await organizer.pay(engagementId);
+    await market.cloneCharge(engagementId, LARGE_EXPORT_ROW_COUNT);
+    return provider.call('exportEarnings', {});
+  },
   message: ({ provider, bid }) =>
     provider.call('sendMessage', { bidId: bid.id, messageId: newId(), text: 'Hello' }),
   upload: ({ provider }) =>
@@ -61,6 +69,20 @@ test.each(Object.keys(RATES))(
     expect(await outcomeOf(makeCall(3))).toBe('allowed');
   },
 );
+
+test('past the newDraft rate, an existing draft can still be saved', async () => {
+  jest.replaceProperty(RATES.newDraft, 'limit', 1);
+  const organizer = await market.join('owner');
+  await organizer.call('saveDraft', { eventId: 'draft', plan: market.plan() });
+  await organizer.call('saveDraft', { eventId: 'draft', plan: market.plan({ title: 'Gala' }) });
+  expect(await market.get('events', 'draft')).toMatchObject({ title: 'Gala' });
+});
+
+test('past the largeExport rate, a small export is still allowed', async () => {
+  jest.replaceProperty(RATES.largeExport, 'limit', 0);
+  const { provider } = await market.booking('deposit_paid');
+  expect(await outcomeOf(provider.call('exportEarnings', {}))).toBe('allowed');
+});
 
 test('an event takes 20 needs, and the refusal of 21 names the limit', async () => {
   const organizer = await market.join('owner');

@@ -185,6 +185,15 @@ export class Market {
     return this.get('engagements', id);
   }
 
+  /** Stores `cloneCount` copies of an engagement's first payment, which booking would take minutes to do. */
+  async cloneCharge(engagementId, cloneCount) {
+    const payment = await this.get('payments', `${engagementId}_1`);
+    const batch = this.db.firestore.batch();
+    for (const id of Array.from({ length: cloneCount }, newId))
+      batch.set(this.db.doc('payments', id), { ...payment, id, providerRef: `charge_${id}` });
+    await batch.commit();
+  }
+
   /** Lets an event begin. */
   start(event) {
     return this.travelTo(event.startAt);

@@ -3,6 +3,7 @@ import type { User } from '../../../domain/model/people';
 import type { JobHandlers } from '../jobs/kinds';
 import type { Backend } from './backend';
 import type { Commit } from './commit';
+import type { Database } from './database';
 import type { DocumentReader } from './documentReader';
 
 /** What the caller's sign-in token says. */
@@ -29,7 +30,9 @@ export interface StagedCall {
 /**
  * Most handlers are one transaction, and a repeated request gets its stored result.
  * A `staged` one has to be safe to repeat by itself. So does a `twoPhase` one: a transaction that
- * returns the work to do once it has committed. `newcomer` runs before the account exists.
+ * returns the work to do once it has committed. `preload` runs while the caller's account is being
+ * checked, so it may only read, and only a bounded number of documents; it returns the work to do
+ * once the check has passed. `newcomer` runs before the account exists.
  */
 export type Handler<Name extends ActionName> =
   | ((commit: CallerCommit, input: InputOf<Name>) => Promise<ResultOf<Name>>)
@@ -40,6 +43,13 @@ export type Handler<Name extends ActionName> =
         input: InputOf<Name>,
         backend: Backend,
       ): Promise<() => Promise<ResultOf<Name>>>;
+    }
+  | {
+      preload(
+        db: Database,
+        userId: string,
+        input: InputOf<Name>,
+      ): Promise<(call: StagedCall) => Promise<ResultOf<Name>>>;
     }
   | { newcomer(commit: Commit, identity: Identity, input: InputOf<Name>): Promise<ResultOf<Name>> };
 

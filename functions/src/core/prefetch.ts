@@ -8,6 +8,7 @@ import { blockId } from '../../../domain/model/people';
 import { phoneCodeOf } from '../accounts/phone';
 import { listCapacityRefs } from '../offers/capacity';
 import type { Database } from './database';
+import { getUsageRef } from './rates';
 
 type ListRefs<Input> = (db: Database, input: Input, userId: string) => DocumentReference<unknown>[];
 
@@ -43,10 +44,14 @@ const PREFETCHED_REFS: { [Name in ActionName]?: ListRefs<InputOf<Name>> } = {
     db.doc('interests', interestId(eventId, userId)),
   ],
 
-  saveDraft: (db, { eventId, plan }) => [
-    db.doc('events', eventId),
-    ...plan.needs.map(({ key }) => db.need(needIdOf(eventId, key))),
-  ],
+  saveDraft: (db, { eventId, plan, basePlans }, userId) => {
+    const isNew = basePlans?.length === 0;
+    const needRefs = plan.needs.map(({ key }) => db.need(needIdOf(eventId, key)));
+    return [
+      db.doc('events', eventId),
+      ...(isNew ? [getUsageRef(db, userId, 'newDraft')] : needRefs),
+    ];
+  },
   deleteDraft: listEventRefs,
   publishEvent: listEventRefs,
   editEvent: listEventRefs,
@@ -97,9 +102,12 @@ const PREFETCHED_REFS: { [Name in ActionName]?: ListRefs<InputOf<Name>> } = {
   createIntent: listEngagementRefs,
   confirmPayment: (db, { paymentId }) => [db.doc('payments', paymentId)],
   exportCalendar: listEngagementRefs,
-  exportEventPayments: listEventRefs,
 
-  uploadPhoto: listPhotoRefs,
+  setAvatar: (db, _, userId) => [getUsageRef(db, userId, 'upload')],
+  uploadPhoto: (db, input, userId) => [
+    getUsageRef(db, userId, 'upload'),
+    ...listPhotoRefs(db, input, userId),
+  ],
   movePhoto: listPhotoRefs,
   deletePhoto: listPhotoRefs,
   createAlbum: listPhotoRefs,

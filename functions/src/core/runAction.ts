@@ -61,15 +61,24 @@ export async function runAction(
     return callerCommit;
   };
 
-  if ('staged' in handler) {
+  const createStagedCall = async (): Promise<StagedCall> => {
     const documents = new DocumentReader(db.firestore);
-    const call: StagedCall = {
+    return {
       backend,
       user: await authorizeCaller(documents, prefetchedRefs),
       documents,
       transact: work => transact(backend, async commit => work(await createCallerCommit(commit))),
     };
-    return handler.staged(call, input);
+  };
+
+  if ('staged' in handler) return handler.staged(await createStagedCall(), input);
+
+  if ('preload' in handler) {
+    const [call, finishAction] = await Promise.all([
+      createStagedCall(),
+      handler.preload(db, identity.uid, input),
+    ]);
+    return finishAction(call);
   }
 
   if ('twoPhase' in handler) {

@@ -5,11 +5,16 @@ import type { Event } from '../../../domain/model/events';
 import { Refused } from '../../../domain/refusals';
 import type { Commit } from '../core/commit';
 import type { CallerCommit, Handler } from '../core/handlers';
+import { consumeRateLimit } from '../core/rates';
 import { Dossier, openDossier } from './dossier';
 import { requireNoEditConflict } from './editConflict';
 import { factsOf, newEvent, newNeed, normalizePlan } from './records';
 
-export const saveDraft: Handler<'saveDraft'> = (commit, input) => writePlan(commit, input, 'draft');
+export const saveDraft: Handler<'saveDraft'> = async (commit, input) => {
+  const isNew = !(await ownEventIfAny(commit, input.eventId));
+  if (isNew) await consumeRateLimit(commit, 'newDraft');
+  await writePlan(commit, input, 'draft');
+};
 
 export const publishEvent: Handler<'publishEvent'> = (commit, input) =>
   writePlan(commit, input, 'publish');

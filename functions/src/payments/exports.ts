@@ -1,12 +1,17 @@
 import { uniq } from 'es-toolkit';
-import type { Query } from 'firebase-admin/firestore';
+import { FieldPath, type Query } from 'firebase-admin/firestore';
 import type { ExportedFile } from '../../../domain/actions/payments';
 import { sideOf } from '../../../domain/model/engagements';
-import { isCharge, type Payment } from '../../../domain/model/payments';
+import { isCharge, type Charge, type Payment } from '../../../domain/model/payments';
+import type { Person } from '../../../domain/model/people';
 import { Refused } from '../../../domain/refusals';
 import { rowsOf } from '../core/database';
 import type { Handler, StagedCall } from '../core/handlers';
+import { consumeRateLimit } from '../core/rates';
 import { readerOf } from '../mail/reader';
+
+export const LARGE_EXPORT_ROW_COUNT = 100;
+const PERSON_FIELDS: (keyof Person)[] = ['id', 'displayName', 'avatarUrl', 'deleted'];
 
 // Each format's library loads on first use, so that other calls start without it.
 
@@ -22,27 +27,51 @@ export const exportCalendar: Handler<'exportCalendar'> = {
 };
 
 export const exportEventPayments: Handler<'exportEventPayments'> = {
-  async staged(call, { eventId }) {
-    const { db } = call.backend;
-    const event = await call.documents.get(db.doc('events', eventId));
-    if (event?.ownerId !== call.user.id) throw new Refused('not_found');
-    return exportCharges(call, db.all('payments').where('eventId', '==', eventId));
+  async preload(db, userId, { eventId }) {
+    const firstPage = await readFirstPage(db.all('payments').where('eventId', '==', eventId));
+    return async call => {
+      // A charge names the event's owner too, which saves reading the event.
+      const owned = firstPage.charges[0] ?? (await call.documents.get(db.doc('events', eventId)));
+      if (owned?.ownerId !== userId) throw new Refused('not_found');
+      return exportCharges(call, await readAllCharges(call, firstPage));
+    };
   },
 };
 
 export const exportEarnings: Handler<'exportEarnings'> = {
-  staged: call =>
-    exportCharges(call, call.backend.db.all('payments').where('providerId', '==', call.user.id)),
+  async preload(db, userId) {
+    const firstPage = await readFirstPage(db.all('payments').where('providerId', '==', userId));
+    return async call => exportCharges(call, await readAllCharges(call, firstPage));
+  },
 };
 
-async function exportCharges({ backend: { db }, user }: StagedCall, payments: Query<Payment>) {
-  const charged = payments.where('status', 'in', ['succeeded', 'refunded']);
-  const charges = (await rowsOf(charged)).filter(isCharge);
+interface FirstPage {
+  query: Query<Payment>;
+  charges: Charge[];
+}
+
+async function readFirstPage(payments: Query<Payment>): Promise<FirstPage> {
+  const query = payments
+    .where('status', 'in', ['succeeded', 'refunded'])
+    .orderBy(FieldPath.documentId());
+  return { query, charges: (await rowsOf(query.limit(LARGE_EXPORT_ROW_COUNT))).filter(isCharge) };
+}
+
+/** Reading past a full first page consumes the `largeExport` rate. */
+async function readAllCharges(call: StagedCall, { query, charges }: FirstPage): Promise<Charge[]> {
+  if (charges.length < LARGE_EXPORT_ROW_COUNT) return charges;
+  await call.transact(commit => consumeRateLimit(commit, 'largeExport'));
+  const remaining = await rowsOf(query.startAfter(charges.at(-1)!.id));
+  return [...charges, ...remaining.filter(isCharge)];
+}
+
+async function exportCharges({ backend: { db }, user }: StagedCall, charges: Charge[]) {
   const refs = uniq(charges.flatMap(({ ownerId, providerId }) => [ownerId, providerId]))
     .filter(id => id !== user.id)
     .map(id => db.doc('users', id));
-  const others = refs.length === 0 ? [] : await db.firestore.getAll(...refs);
-  const people = [user, ...others.map(snapshot => snapshot.data() as typeof user)];
+  const others =
+    refs.length === 0 ? [] : await db.firestore.getAll(...refs, { fieldMask: PERSON_FIELDS });
+  const people = [user, ...others.map(snapshot => snapshot.data() as Person)];
   const { paymentsCsv } = await import('./paymentsCsv');
   const reader = readerOf(user);
   const name = `${reader.t('payments.files.payments')}.csv`;

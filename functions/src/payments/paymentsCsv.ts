@@ -1,9 +1,10 @@
 import { stringify } from 'csv-stringify/sync';
-import { sortBy } from 'es-toolkit';
+import { memoize, sortBy } from 'es-toolkit';
 import { nameFor, type Reader } from '../../../domain/bookingSummary';
-import type { Charge } from '../../../domain/model/payments';
+import type { Charge, PaymentKind } from '../../../domain/model/payments';
 import type { Person } from '../../../domain/model/people';
 import { plainAmount } from '../../../domain/money';
+import type { Category } from '../../../domain/roles';
 
 const utc = (epochMs: number | null) =>
   epochMs === null ? '' : new Date(epochMs).toISOString().slice(0, 16).replace('T', ' ');
@@ -12,13 +13,16 @@ const utc = (epochMs: number | null) =>
 export function paymentsCsv(charges: Charge[], people: Person[], reader: Reader): string {
   const { t } = reader;
   const names = new Map(people.map(person => [person.id, nameFor(reader, person)]));
+  // Translating each cell would take most of a large export's time.
+  const translateCategory = memoize((category: Category) => t(`common.categories.${category}`));
+  const translateKind = memoize((kind: PaymentKind) => t(`payments.kinds.${kind}`));
   const columns: [heading: string, cell: (charge: Charge) => string | undefined][] = [
     [t('payments.files.paidAt'), ({ chargedAt }) => utc(chargedAt)],
     [t('payments.facts.event'), ({ eventTitle }) => eventTitle],
-    [t('payments.facts.service'), ({ category }) => t(`common.categories.${category}`)],
+    [t('payments.facts.service'), ({ category }) => translateCategory(category)],
     [t('payments.facts.organizer'), ({ ownerId }) => names.get(ownerId)],
     [t('payments.facts.provider'), ({ providerId }) => names.get(providerId)],
-    [t('payments.facts.payment'), ({ kind }) => t(`payments.kinds.${kind}`)],
+    [t('payments.facts.payment'), ({ kind }) => translateKind(kind)],
     [t('common.currency.label'), ({ currency }) => currency],
     [t('payments.figures.paid'), ({ amount, currency }) => plainAmount(amount, currency)],
     [

@@ -1,28 +1,35 @@
 import { createHash } from 'node:crypto';
+import { asyncNoop } from 'es-toolkit';
+import type { Sharp } from 'sharp';
 import type { User } from '../../../domain/model/people';
 import { saveUser } from '../accounts/copies';
-import type { Commit } from '../core/commit';
+import type { Backend } from '../core/backend';
+import { transact, type Commit } from '../core/commit';
 import type { Handler } from '../core/handlers';
 import { enqueue } from '../jobs/enqueue';
-import { develop, openPicture } from './develop';
-import { finishUpload } from './owners';
+import { develop } from './develop';
 import { pictureAt, pictureUrl } from './pictures';
+import { requireActiveOwner, startUpload } from './uploadChecks';
 
 export const setAvatar: Handler<'setAvatar'> = {
-  async staged(call, { base64 }) {
+  async twoPhase(commit, { base64 }, backend) {
+    const { user } = commit;
     // A repeat arrives at the same address, which nobody can work out without the file itself.
-    const url = pictureUrl(createHash('sha256').update(call.user.id).update(base64).digest('hex'));
-    if (call.user.avatarUrl === url) return;
-    const original = await openPicture(base64);
-    // An empty commit spends the rate, so a caller who is past it costs no decoding.
-    await call.transact(async () => {});
-    const jpeg = await develop(original, 'thumbnail');
-    await finishUpload(call, (commit, owner) => {
-      commit.set(pictureAt(commit.db, url), { ownerId: owner.id, jpeg });
-      changeAvatar(commit, owner, url);
-    });
+    const url = pictureUrl(createHash('sha256').update(user.id).update(base64).digest('hex'));
+    if (user.avatarUrl === url) return asyncNoop;
+    const original = await startUpload(commit, base64);
+    return () => saveAvatar(backend, user.id, url, original);
   },
 };
+
+async function saveAvatar(backend: Backend, ownerId: string, url: string, original: Sharp) {
+  const jpeg = await develop(original, 'thumbnail');
+  await transact(backend, async commit => {
+    const owner = await requireActiveOwner(commit, ownerId);
+    commit.set(pictureAt(commit.db, url), { ownerId, jpeg });
+    changeAvatar(commit, owner, url);
+  });
+}
 
 export const removeAvatar: Handler<'removeAvatar'> = async commit =>
   changeAvatar(commit, commit.user, null);

@@ -1,8 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { isActive, type User } from '../../../domain/model/people';
+import type { User } from '../../../domain/model/people';
 import { Refused } from '../../../domain/refusals';
-import { transact, type Commit } from '../core/commit';
-import type { StagedCall } from '../core/handlers';
+import type { Commit } from '../core/commit';
 
 /** Passes on a document that is missing or the user's own. Someone else's is refused. */
 export function ownOrMissing<Doc extends { ownerId: string }>(doc: Doc | undefined, user: User) {
@@ -17,19 +16,4 @@ export function tally(
   change: number,
 ): void {
   commit.update(commit.db.doc('users', ownerId), { [counter]: FieldValue.increment(change) });
-}
-
-/**
- * The commit that ends an upload. The rate was spent before the picture was decoded, and the
- * account may have closed since.
- */
-export function finishUpload(
-  { backend, user }: StagedCall,
-  work: (commit: Commit, owner: User) => unknown,
-): Promise<void> {
-  return transact(backend, async commit => {
-    const owner = await commit.find(backend.db.doc('users', user.id));
-    if (!isActive(owner)) throw new Refused(owner.deleted ? 'account_closed' : 'account_suspended');
-    await work(commit, owner);
-  });
 }

@@ -1,41 +1,59 @@
 import { randomBytes } from 'node:crypto';
+import { asyncNoop } from 'es-toolkit';
+import type { Sharp } from 'sharp';
+import type { InputOf } from '../../../domain/actions';
 import { PHOTO_LIMITS } from '../../../domain/actions/photos';
 import type { User } from '../../../domain/model/people';
 import { Refused } from '../../../domain/refusals';
-import type { Commit } from '../core/commit';
+import type { Backend } from '../core/backend';
+import { transact, type Commit } from '../core/commit';
 import type { Handler } from '../core/handlers';
-import { develop, openPicture } from './develop';
+import { develop } from './develop';
 import { requireAlbum } from './filing';
-import { finishUpload, ownOrMissing, tally } from './owners';
+import { ownOrMissing, tally } from './owners';
 import { pictureAt, pictureUrl } from './pictures';
+import { requireActiveOwner, startUpload } from './uploadChecks';
 
 export const uploadPhoto: Handler<'uploadPhoto'> = {
-  async staged(call, { photoId, albumId, base64 }) {
-    const ref = call.backend.db.doc('photos', photoId);
-    const [earlier, original] = await Promise.all([call.documents.get(ref), openPicture(base64)]);
-    if (ownOrMissing(earlier, call.user)) return;
-    await call.transact(commit => requireRoom(commit, commit.user, albumId));
-
-    const [full, thumbnail] = await Promise.all([
-      develop(original, 'full'),
-      develop(original, 'thumbnail'),
-    ]);
-    await finishUpload(call, async (commit, owner) => {
-      if (albumId) commit.prefetch(commit.db.doc('albums', albumId));
-      if (ownOrMissing(await commit.get(ref), owner)) return;
-      await requireRoom(commit, owner, albumId);
-      commit.set(ref, {
-        id: photoId,
-        ownerId: owner.id,
-        albumId,
-        url: store(commit, owner, full),
-        thumbnailUrl: store(commit, owner, thumbnail),
-        createdAt: commit.now,
-      });
-      tally(commit, owner.id, 'photoCount', 1);
-    });
+  async twoPhase(commit, input, backend) {
+    const { db, user } = commit;
+    if (ownOrMissing(await commit.get(db.doc('photos', input.photoId)), user)) return asyncNoop;
+    const original = await startUpload(commit, input.base64);
+    await requireRoom(commit, user, input.albumId);
+    return () => savePhoto(backend, user.id, input, original);
   },
 };
+
+async function savePhoto(
+  backend: Backend,
+  ownerId: string,
+  { photoId, albumId }: InputOf<'uploadPhoto'>,
+  original: Sharp,
+) {
+  const ref = backend.db.doc('photos', photoId);
+  const [full, thumbnail] = await Promise.all([
+    develop(original, 'full'),
+    develop(original, 'thumbnail'),
+  ]);
+  await transact(backend, async commit => {
+    if (albumId) commit.prefetch(commit.db.doc('albums', albumId));
+    const [owner, storedPhoto] = await Promise.all([
+      requireActiveOwner(commit, ownerId),
+      commit.get(ref),
+    ]);
+    if (ownOrMissing(storedPhoto, owner)) return;
+    await requireRoom(commit, owner, albumId);
+    commit.set(ref, {
+      id: photoId,
+      ownerId,
+      albumId,
+      url: store(commit, owner, full),
+      thumbnailUrl: store(commit, owner, thumbnail),
+      createdAt: commit.now,
+    });
+    tally(commit, ownerId, 'photoCount', 1);
+  });
+}
 
 function requireRoom(commit: Commit, owner: User, albumId: string | null) {
   const limit = PHOTO_LIMITS.photos;
