@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit';
 import { FieldPath, type Query } from 'firebase-admin/firestore';
 import type { ExportedFile } from '../../../domain/actions/payments';
 import { sideOf } from '../../../domain/model/engagements';
-import { isCharge, type Charge, type Payment } from '../../../domain/model/payments';
+import type { Charge, Payment } from '../../../domain/model/payments';
 import type { Person } from '../../../domain/model/people';
 import { Refused } from '../../../domain/refusals';
 import { rowsOf } from '../core/database';
@@ -12,6 +12,22 @@ import { readerOf } from '../mail/reader';
 
 export const LARGE_EXPORT_ROW_COUNT = 100;
 const PERSON_FIELDS: (keyof Person)[] = ['id', 'displayName', 'avatarUrl', 'deleted'];
+const CHARGE_FIELDS = [
+  'id',
+  'ownerId',
+  'providerId',
+  'kind',
+  'eventTitle',
+  'category',
+  'providerRef',
+  'status',
+  'amount',
+  'currency',
+  'chargedAt',
+  'refundedAt',
+] as const;
+
+export type ExportedCharge = Pick<Charge, (typeof CHARGE_FIELDS)[number]>;
 
 // Each format's library loads on first use, so that other calls start without it.
 
@@ -46,26 +62,30 @@ export const exportEarnings: Handler<'exportEarnings'> = {
 };
 
 interface FirstPage {
-  query: Query<Payment>;
-  charges: Charge[];
+  query: Query<ExportedCharge>;
+  charges: ExportedCharge[];
 }
 
 async function readFirstPage(payments: Query<Payment>): Promise<FirstPage> {
   const query = payments
     .where('status', 'in', ['succeeded', 'refunded'])
-    .orderBy(FieldPath.documentId());
-  return { query, charges: (await rowsOf(query.limit(LARGE_EXPORT_ROW_COUNT))).filter(isCharge) };
+    .orderBy(FieldPath.documentId())
+    .select(...CHARGE_FIELDS) as Query<ExportedCharge>;
+  return { query, charges: await rowsOf(query.limit(LARGE_EXPORT_ROW_COUNT)) };
 }
 
 /** Reading past a full first page consumes the `largeExport` rate. */
-async function readAllCharges(call: StagedCall, { query, charges }: FirstPage): Promise<Charge[]> {
+async function readAllCharges(
+  call: StagedCall,
+  { query, charges }: FirstPage,
+): Promise<ExportedCharge[]> {
   if (charges.length < LARGE_EXPORT_ROW_COUNT) return charges;
   await call.transact(commit => consumeRateLimit(commit, 'largeExport'));
   const remaining = await rowsOf(query.startAfter(charges.at(-1)!.id));
-  return [...charges, ...remaining.filter(isCharge)];
+  return [...charges, ...remaining];
 }
 
-async function exportCharges({ backend: { db }, user }: StagedCall, charges: Charge[]) {
+async function exportCharges({ backend: { db }, user }: StagedCall, charges: ExportedCharge[]) {
   const refs = uniq(charges.flatMap(({ ownerId, providerId }) => [ownerId, providerId]))
     .filter(id => id !== user.id)
     .map(id => db.doc('users', id));

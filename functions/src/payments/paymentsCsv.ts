@@ -1,22 +1,23 @@
 import { stringify } from 'csv-stringify/sync';
 import { memoize, sortBy } from 'es-toolkit';
 import { nameFor, type Reader } from '../../../domain/bookingSummary';
-import type { Charge, PaymentKind } from '../../../domain/model/payments';
+import type { PaymentKind } from '../../../domain/model/payments';
 import type { Person } from '../../../domain/model/people';
 import { plainAmount } from '../../../domain/money';
 import type { Category } from '../../../domain/roles';
+import type { ExportedCharge } from './exports';
 
 const utc = (epochMs: number | null) =>
   epochMs === null ? '' : new Date(epochMs).toISOString().slice(0, 16).replace('T', ' ');
 
 /** One row for each charge, oldest first. `people` holds everyone whom the charges name. */
-export function paymentsCsv(charges: Charge[], people: Person[], reader: Reader): string {
+export function paymentsCsv(charges: ExportedCharge[], people: Person[], reader: Reader): string {
   const { t } = reader;
   const names = new Map(people.map(person => [person.id, nameFor(reader, person)]));
   // Translating each cell would take most of a large export's time.
   const translateCategory = memoize((category: Category) => t(`common.categories.${category}`));
   const translateKind = memoize((kind: PaymentKind) => t(`payments.kinds.${kind}`));
-  const columns: [heading: string, cell: (charge: Charge) => string | undefined][] = [
+  const columns: [heading: string, cell: (charge: ExportedCharge) => string | undefined][] = [
     [t('payments.files.paidAt'), ({ chargedAt }) => utc(chargedAt)],
     [t('payments.facts.event'), ({ eventTitle }) => eventTitle],
     [t('payments.facts.service'), ({ category }) => translateCategory(category)],
