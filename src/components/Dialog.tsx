@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../hooks/useAction';
+import { useScaledHeight } from '../hooks/useScaledHeight';
 import { useTranslator } from '../hooks/useTranslator';
 import { themedStyles } from '../theme/scheme';
 import type { IconName } from '../theme/symbols';
@@ -14,6 +15,9 @@ import { RefusalNotice } from './Notice';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
+/** In a shorter window, pinned buttons would hide the amounts, so they scroll with the content. */
+const MIN_HEIGHT_FOR_PINNED_BUTTONS = 600;
+
 interface Props {
   icon: IconName;
   title: string;
@@ -21,6 +25,8 @@ interface Props {
   consequence: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** Leaves only the confirm button, for a dialog with nothing to decide. */
+  isInformational?: boolean;
   destructive?: boolean;
   worksOffline?: boolean;
   /** The dialog closes when this succeeds, and shows the reason when it fails. */
@@ -42,17 +48,38 @@ export function Dialog({
   const t = useTranslator();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const isCompact = useScaledHeight() < MIN_HEIGHT_FOR_PINNED_BUTTONS;
   const confirm = useAction(async () => {
     await props.onConfirm();
     onClose();
   });
   const dismiss = () => confirm.busy || onClose();
+  const buttons = (
+    <Column>
+      <RefusalNotice refusal={confirm.refusal} />
+      <Button
+        label={props.confirmLabel}
+        destructive={destructive}
+        needsConnection={!props.worksOffline}
+        busy={confirm.busy}
+        onPress={confirm.run}
+      />
+      {!props.isInformational && (
+        <Button kind="outlined" label={props.cancelLabel ?? t('common.notNow')} onPress={dismiss} />
+      )}
+    </Column>
+  );
   return (
     <Overlay label={title} position="center" onClose={dismiss}>
       <View style={[styles.dialog, { marginBottom: Math.max(bottom, SPACE.l) }]}>
-        <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <FormScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={isCompact ? styles.compactContent : styles.content}
+        >
           <Column centred>
-            <IconDisc name={icon} size={64} tone={destructive ? 'error' : 'primary'} />
+            {!isCompact && (
+              <IconDisc name={icon} size={64} tone={destructive ? 'error' : 'primary'} />
+            )}
             <Text role="heading" aria-level={2} size="lead" centred>
               {title}
             </Text>
@@ -61,22 +88,9 @@ export function Dialog({
             </Text>
           </Column>
           {children}
+          {isCompact && buttons}
         </FormScrollView>
-        <Column style={styles.footer}>
-          <RefusalNotice refusal={confirm.refusal} />
-          <Button
-            label={props.confirmLabel}
-            destructive={destructive}
-            needsConnection={!props.worksOffline}
-            busy={confirm.busy}
-            onPress={confirm.run}
-          />
-          <Button
-            kind="outlined"
-            label={props.cancelLabel ?? t('common.notNow')}
-            onPress={dismiss}
-          />
-        </Column>
+        {!isCompact && <View style={styles.footer}>{buttons}</View>}
       </View>
     </Overlay>
   );
@@ -92,5 +106,6 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
   },
   content: { padding: SPACE.xl, paddingBottom: SPACE.xs, gap: SPACE.l },
+  compactContent: { padding: SPACE.l, gap: SPACE.l },
   footer: { padding: SPACE.xl, paddingTop: SPACE.m },
 }));

@@ -70,13 +70,13 @@ test('an unknown outcome is not paid twice, the next deposit is offered, and the
   await phone.inspect('payment-unknown');
   await swipe(market, intent);
   await phone.tap('Check again');
-  await phone.sees('Also due for this event');
+  await phone.sees('Next deposit for this event');
   await phone.inspect('payment-done');
 
   await phone.tap('Pay the next deposit');
   await expect(phone.button('Pay €180.00')).toBeVisible();
   await payOnScreen(phone);
-  await phone.lacks('Also due for this event');
+  await phone.lacks('Next deposit for this event');
 
   await phone.open(`events/${event.id}/money`);
   await phone.sees('$2,600.00 of the budget is left');

@@ -137,7 +137,7 @@ test("an organizer sees a provider's record and photos, and the provider sees th
     'Family style',
     '5.0',
     '1 review',
-    /^Completed engagement$/,
+    /^Completed booking$/,
   ])
     await phone.sees(fact);
   await expect.poll(() => loadedTiles(phone)).toBe(12);

@@ -5,12 +5,10 @@ import { useTranslator } from '../../hooks/useTranslator';
 import { MenuRow } from '../Menu';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
-import { getCurrencyName, searchCurrencies } from './currencyNames';
+import { COMMON_CURRENCIES, getCurrencyName, searchCurrencies } from './currencyNames';
 import { Field, useField, type Bound } from './Field';
 import { PickerBox } from './PickerBox';
 import { TextBox } from './TextField';
-
-const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'MXN', 'CAD', 'AUD'];
 
 export function CurrencyField<Values extends FieldValues, Output>({
   hint,

@@ -28,3 +28,7 @@ test.each([
 test('a code match precedes name matches', () => {
   expect(searchCurrencies('ron', 'es').slice(0, 2)).toEqual(['RON', 'CZK']);
 });
+
+test('common currencies precede other matches', () => {
+  expect(searchCurrencies('dolar', 'es').slice(0, 3)).toEqual(['USD', 'CAD', 'AUD']);
+});

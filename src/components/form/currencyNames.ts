@@ -7,6 +7,8 @@ import es from '../../i18n/locales/es/currencies.json';
 // and has `Intl.NumberFormat.prototype.formatToParts` only on Android.
 const NAMES: Record<Language, Record<string, string>> = { en, es };
 
+export const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'MXN', 'CAD', 'AUD'];
+
 export const getCurrencyName = (code: string, language: Language) =>
   NAMES[language][code] ?? currencyFacts(code).name;
 
@@ -19,8 +21,9 @@ const normalizeText = (text: string) =>
 export function searchCurrencies(query: string, language: Language): string[] {
   const normalizedQuery = normalizeText(query).trim();
   const words = normalizedQuery.split(/\s+/);
-  const codeMatches = CURRENCIES.filter(code => code.startsWith(normalizedQuery));
-  const nameMatches = CURRENCIES.filter(code => {
+  const codes = [...COMMON_CURRENCIES, ...CURRENCIES];
+  const codeMatches = codes.filter(code => code.startsWith(normalizedQuery));
+  const nameMatches = codes.filter(code => {
     const { native, symbol } = currencyFacts(code);
     const text = normalizeText(`${code} ${getCurrencyName(code, language)} ${native} ${symbol}`);
     return words.every(word => text.includes(word));

@@ -13,6 +13,7 @@ export function AccountClosed() {
     return (
       <Screen>
         <Blank
+          isError
           icon="account-remove-outline"
           title={t('account.closed.deletedTitle')}
           help={t('account.closed.deletedHelp')}
@@ -24,6 +25,7 @@ export function AccountClosed() {
   return (
     <Screen>
       <Blank
+        isError
         icon="account-lock-outline"
         title={t('account.closed.suspendedTitle')}
         help={t('account.closed.suspendedHelp', { email: links.supportEmail })}

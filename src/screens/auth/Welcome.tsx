@@ -7,8 +7,8 @@ import { Column, Row } from '../../components/Layout';
 import { Pennants } from '../../components/Pennants';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useScaledHeight } from '../../hooks/useScaledHeight';
 import type { ScreenProps } from '../../navigation/params';
-import { SPACE } from '../../theme/tokens';
 import { LanguageChips } from '../account/LanguageChips';
 
 const STEPS = [
@@ -17,8 +17,11 @@ const STEPS = [
   { step: 'book', icon: 'check-decagram-outline', tone: 'warning' },
 ] as const;
 
+const MIN_HEIGHT_FOR_LARGE_MARK = 700;
+
 export function Welcome({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
+  const markWidth = useScaledHeight() >= MIN_HEIGHT_FOR_LARGE_MARK ? 240 : 148;
   return (
     <Screen
       footer={
@@ -36,7 +39,7 @@ export function Welcome({ navigation }: ScreenProps<'Welcome'>) {
         <LanguageChips />
       </Row>
       <Column centred gap="m" style={styles.hero}>
-        <Pennants width={240} />
+        <Pennants width={markWidth} />
         <Text role="heading" size="display">
           {t('common.appName')}
         </Text>
@@ -60,5 +63,5 @@ export function Welcome({ navigation }: ScreenProps<'Welcome'>) {
 
 const styles = StyleSheet.create({
   languages: { justifyContent: 'flex-end' },
-  hero: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.xl },
+  hero: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -33,7 +33,6 @@ export function OccasionCard({ booking: { engagement, side } }: { booking: Booki
   const { event, eventId } = engagement;
   return (
     <Card title={t('bookings.event.title')}>
-      <Fact icon="calendar-outline">{format.when(event)}</Fact>
       <Fact icon="account-group-outline">{format.guestCount(event.guestCount)}</Fact>
       {event.description ? <Text size="small">{event.description}</Text> : null}
       {side === 'organizer' && (

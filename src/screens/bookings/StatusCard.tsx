@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { balanceOf } from '../../../domain/money';
 import { autoCompletesAt, hasOpenProblem } from '../../../domain/workflow';
 import { Card } from '../../components/Card';
+import { Fact } from '../../components/Fact';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { StatusPill } from '../../components/Pill';
@@ -12,6 +13,7 @@ import type { Booking } from './useBooking';
 
 export function StatusCard({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const { engagement } = booking;
   return (
     <Card>
@@ -23,6 +25,7 @@ export function StatusCard({ booking }: { booking: Booking }) {
           <Text colour="quiet">{t(`common.categories.${engagement.category}`)}</Text>
           <StatusPill status={engagement.status} />
         </Row>
+        <Fact icon="calendar-outline">{format.when(engagement.event)}</Fact>
       </Column>
       <Tracker engagement={engagement} />
       <Guidance booking={booking} />

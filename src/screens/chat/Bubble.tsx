@@ -11,13 +11,19 @@ interface Props {
   text: string;
   /** When it was sent, or how sending stands. */
   note?: string;
+  numberOfLines?: number;
 }
 
-export function Bubble({ look, text, note }: Props) {
+export function Bubble({ look, text, note, numberOfLines }: Props) {
   const styles = useStyles();
   return (
     <View style={[styles.bubble, look !== 'theirs' && styles.outgoing, styles[look]]}>
-      <Text selectable colour={look === 'mine' ? 'onFill' : 'text'}>
+      <Text
+        // Android does not ellipsize selectable text.
+        selectable={!numberOfLines}
+        numberOfLines={numberOfLines}
+        colour={look === 'mine' ? 'onFill' : 'text'}
+      >
         {text}
       </Text>
       {note ? (

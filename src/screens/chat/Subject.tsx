@@ -38,7 +38,7 @@ export function Subject({ bid }: { bid: Bid }) {
         <Text size="small" weight="semibold" numberOfLines={1}>
           {bid.event.title}
         </Text>
-        <Text size="caption" colour="quiet">
+        <Text size="caption" colour="quiet" numberOfLines={2}>
           {t(booked ? 'chat.subject.booking' : 'chat.subject.bid', {
             category: t(`common.categories.${bid.category}`),
             price: format.money(bid.price, bid.currency),

@@ -11,6 +11,7 @@ import { messagesOn, threadOn } from '../../services/api/threads';
 import { Bubble } from './Bubble';
 
 const MESSAGES_SHOWN = 2;
+const MAX_LINES_PER_MESSAGE = 4;
 
 /** The end of a chat on a card, with the way into it. */
 export function ThreadPreview({ bidId }: { bidId: string }) {
@@ -30,6 +31,7 @@ export function ThreadPreview({ bidId }: { bidId: string }) {
           key={id}
           look={senderId === me.id ? 'mine' : 'theirs'}
           text={text}
+          numberOfLines={MAX_LINES_PER_MESSAGE}
           note={format.moment(sentAt)}
         />
       ))}

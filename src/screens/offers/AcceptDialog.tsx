@@ -29,6 +29,7 @@ export function AcceptDialog({ bid, onClose }: { bid: Bid; onClose(): void }) {
         title={t('offers.revised.title')}
         consequence={t('offers.revised.consequence', { name })}
         confirmLabel={t('offers.revised.review')}
+        isInformational
         worksOffline
         onConfirm={onClose}
         onClose={onClose}

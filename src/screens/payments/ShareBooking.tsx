@@ -15,6 +15,7 @@ export function ShareBooking({ engagement }: { engagement: Engagement }) {
   const { locale } = useFormat();
   const { device } = useServices();
   const { title } = engagement.event;
+  const isCancelled = engagement.status === 'cancelled';
   const summary = useAction(() =>
     device.share({ title, message: bookingSummary(engagement, { t, locale }) }),
   );
@@ -37,8 +38,8 @@ export function ShareBooking({ engagement }: { engagement: Engagement }) {
           compact
           needsConnection
           kind="outlined"
-          icon="calendar-plus"
-          label={t('payments.share.calendar')}
+          icon={isCancelled ? 'calendar-remove-outline' : 'calendar-plus'}
+          label={t(isCancelled ? 'payments.share.updateCalendar' : 'payments.share.calendar')}
           busy={calendar.busy}
           onPress={calendar.run}
         />

@@ -14,6 +14,7 @@ export function MissingSettings({ names }: { names: string[] }) {
       <Themed>
         <Screen>
           <Blank
+            isError
             icon="cog-off-outline"
             title={t('common.missingSettings.title')}
             help={t('common.missingSettings.help', { names: names.join(', ') })}

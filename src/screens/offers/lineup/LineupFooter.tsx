@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button';
+import { useScaledHeight } from '../../../hooks/useScaledHeight';
 import { CollapsedCost } from './CollapsedCost';
 import { CostBreakdown, type CostProps } from './CostBreakdown';
 
-/** At font scale 1, the pinned breakdown and button take about a third of this window height. */
+/** The pinned breakdown and button take about a third of this window height. */
 const MIN_HEIGHT_FOR_BREAKDOWN = 600;
 
 interface Props extends CostProps {
@@ -15,8 +15,7 @@ interface Props extends CostProps {
 /** The cost of the ticked offers, above the button that books them. */
 export function LineupFooter({ event, lineup, hasOffers, onBook }: Props) {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
-  const Cost = height >= MIN_HEIGHT_FOR_BREAKDOWN * fontScale ? CostBreakdown : CollapsedCost;
+  const Cost = useScaledHeight() >= MIN_HEIGHT_FOR_BREAKDOWN ? CostBreakdown : CollapsedCost;
   return (
     <>
       <Cost event={event} lineup={lineup} />
