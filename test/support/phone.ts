@@ -42,7 +42,6 @@ export class Phone {
   lacks = text => expect(this.text(text)).toHaveCount(0);
   /** Starts the app afresh at a `bunting://` path. */
   open = path => this.page.goto(`/${path}`);
-  setOffline = offline => this.page.context().setOffline(offline);
   allow = permission =>
     this.page.evaluate(name => localStorage.setItem(`denied/${name}`, 'false'), permission);
   deny = permission =>
@@ -69,6 +68,11 @@ export class Phone {
     await this.tap('Sign in');
   }
 
+  async setOffline(offline) {
+    await this.page.context().setOffline(offline);
+    if (!offline) await this.page.evaluate(restoreOnlineState);
+  }
+
   /** Restarts the app with no network. Its own files still load, as they do from a phone's storage. */
   async restartOffline() {
     const { origin } = new URL(this.page.url());
@@ -78,7 +82,9 @@ export class Phone {
     // Chromium no longer counts a page served this way as local, so reaching the emulators needs leave.
     await this.page.context().grantPermissions(['local-network-access'], { origin });
     await this.setOffline(true);
+    const initScript = await this.page.addInitScript(overrideOnlineState);
     await this.page.reload();
+    await initScript.dispose();
   }
 
   /**
@@ -105,6 +111,16 @@ export class Phone {
       expect.soft(faults, `${name} in ${colorScheme}`).toEqual([]);
     }
   }
+}
+
+/** Chromium resets `navigator.onLine` on a reload, although it keeps blocking requests. */
+function overrideOnlineState() {
+  Object.defineProperty(navigator, 'onLine', { value: false, configurable: true });
+}
+
+function restoreOnlineState() {
+  delete navigator.onLine;
+  dispatchEvent(new Event('online'));
 }
 
 async function untilStill() {
