@@ -14,6 +14,16 @@ test.each([
   expect(instantToVenueTime(at(instant), zone)).toBe(local);
 });
 
+test.each([
+  ['2000-10-08T03:59Z', '2000-10-07T23:59'],
+  ['2000-10-08T04:00Z', '2000-10-08T01:00'],
+  ['2000-10-11T12:00Z', '2000-10-11T09:00'],
+  ['2000-10-15T02:59Z', '2000-10-14T23:59'],
+  ['2000-10-15T03:00Z', '2000-10-14T23:00'],
+])('%s is %s in a zone whose daylight saving time lasted one week', (instant, expected) => {
+  expect(instantToVenueTime(at(instant), 'America/Boa_Vista')).toBe(expected);
+});
+
 test('a time that the clocks repeat means the first', () => {
   expect(venueTimeToInstant('2031-11-02T01:30', 'America/New_York')).toEqual({
     ok: true,

@@ -54,8 +54,7 @@ function clockIn(timeZone: string): Intl.DateTimeFormat | null {
 
 export const isTimeZone = (name: string) => clockIn(name) !== null;
 
-/** How far a zone's clocks are ahead of UTC at an instant, in milliseconds. */
-export function offsetAt(epochMs: number, timeZone: string): number {
+function readOffset(epochMs: number, timeZone: string): number {
   const clock = clockIn(timeZone);
   if (!clock) throw new RangeError(`Unknown time zone ${timeZone}`);
   const [month = 1, day, year = 0, hour = 0, minute] = (
@@ -63,6 +62,29 @@ export function offsetAt(epochMs: number, timeZone: string): number {
   ).map(Number);
   // Some engines write midnight as hour 24.
   return Date.UTC(year, month - 1, day, hour % 24, minute) - Math.floor(epochMs / MINUTE) * MINUTE;
+}
+
+/** No zone in the tz database changes its offset and changes it back within this interval. */
+const OFFSET_SAMPLE_INTERVAL = 6 * DAY;
+const offsetSamples = new Map<string, number>();
+
+function getOffsetSample(sampleIndex: number, timeZone: string): number {
+  const key = `${timeZone} ${sampleIndex}`;
+  const offset =
+    offsetSamples.get(key) ?? readOffset(sampleIndex * OFFSET_SAMPLE_INTERVAL, timeZone);
+  offsetSamples.set(key, offset);
+  return offset;
+}
+
+/**
+ * How far a zone's clocks are ahead of UTC at an instant, in milliseconds. `Intl` calls are slow, so
+ * an instant between two equal cached samples needs none.
+ */
+export function offsetAt(epochMs: number, timeZone: string): number {
+  const sampleIndex = Math.floor(epochMs / OFFSET_SAMPLE_INTERVAL);
+  const offsetBefore = getOffsetSample(sampleIndex, timeZone);
+  const offsetAfter = getOffsetSample(sampleIndex + 1, timeZone);
+  return offsetBefore === offsetAfter ? offsetBefore : readOffset(epochMs, timeZone);
 }
 
 /** What the venue's clocks show at an instant, as YYYY-MM-DDTHH:mm. */

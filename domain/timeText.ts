@@ -9,14 +9,24 @@ const STYLES = {
 export type TimeStyle = keyof typeof STYLES;
 
 const formats = new Map<string, Intl.DateTimeFormat>();
+/** Formatted times by minute of the day, and dates by day. */
+const texts = new Map<string, string>();
 
-/** `localMs` is an instant plus its zone's offset, so its UTC fields are the local ones. */
-function formatLocalTime(localMs: number, style: TimeStyle, locale: string): string {
+function getFormat(style: TimeStyle, locale: string): Intl.DateTimeFormat {
   const format =
     formats.get(locale + style) ??
     new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone: 'UTC' });
   formats.set(locale + style, format);
-  return format.format(localMs);
+  return format;
+}
+
+/** `localMs` is an instant plus its zone's offset, so its UTC fields are the local ones. */
+function formatLocalTime(localMs: number, style: TimeStyle, locale: string): string {
+  const index = Math.floor(style === 'time' ? (localMs % DAY) / MINUTE : localMs / DAY);
+  const key = `${locale} ${style} ${index}`;
+  const text = texts.get(key) ?? getFormat(style, locale).format(localMs);
+  texts.set(key, text);
+  return text;
 }
 
 export function formatInstant(

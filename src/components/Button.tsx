@@ -2,7 +2,7 @@ import { Button as ButtonBase } from '@gluestack-ui/themed/build/components/Butt
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { useTranslator } from '../hooks/useTranslator';
 import { useOnline } from '../store/network';
-import { usePalette } from '../theme/scheme';
+import { mapStyles, themedStyles, usePalette } from '../theme/scheme';
 import type { IconName } from '../theme/symbols';
 import { CONTROL_HEIGHT, PRESSED, RADIUS, SPACE, TOUCH_TARGET } from '../theme/tokens';
 import { Icon } from './Icon';
@@ -42,12 +42,8 @@ export function Button({
   const reason = needsConnection && !online ? t('refusals.offline') : disabledBecause;
   const tone = reason ? 'border' : destructive ? 'error' : 'primary';
   const ink = reason ? 'quiet' : kind === 'filled' ? 'onFill' : tone;
-  const paint = {
-    filled: { backgroundColor: palette[tone] },
-    outlined: { borderColor: palette[tone], borderWidth: 1.5, backgroundColor: palette.card },
-    plain: styles.low,
-  }[kind];
-  const style = [styles.button, compact && styles.low, paint];
+  const kindStyles = { filled: useFills()[tone], outlined: useOutlines()[tone], plain: styles.low };
+  const style = [styles.button, compact && styles.low, kindStyles[kind]];
   const disabled = Boolean(reason) || busy;
   const baseProps = { 'aria-label': label, 'aria-busy': busy, onPress: () => onPress() };
   const content = (
@@ -93,6 +89,17 @@ export function Button({
     </View>
   );
 }
+
+const useFills = themedStyles(palette =>
+  mapStyles(palette, backgroundColor => ({ backgroundColor })),
+);
+const useOutlines = themedStyles(palette =>
+  mapStyles(palette, borderColor => ({
+    borderColor,
+    borderWidth: 1.5,
+    backgroundColor: palette.card,
+  })),
+);
 
 const styles = StyleSheet.create({
   frame: { gap: SPACE.xs, maxWidth: '100%' },

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import type { IconName } from '../theme/symbols';
 import { SPACE, TOUCH_TARGET, type Colour, type Tone } from '../theme/tokens';
 import { Icon } from './Icon';
@@ -9,12 +9,12 @@ import { Text } from './Text';
 /** An icon and a line of text, which wraps and is never cut off. */
 export function Fact({ icon, tone, children }: { icon: IconName; tone?: Tone; children: string }) {
   return (
-    <Row top>
+    <View style={styles.fact}>
       <Icon name={icon} colour={tone} />
       <Text size="small" colour={tone} fill>
         {children}
       </Text>
-    </Row>
+    </View>
   );
 }
 
@@ -69,5 +69,6 @@ const ONE_LINE = 20;
 const ADDRESS_SLOP = (TOUCH_TARGET - ONE_LINE) / 2;
 
 const styles = StyleSheet.create({
+  fact: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.s },
   address: { flexDirection: 'row', alignSelf: 'flex-start', maxWidth: '100%', gap: SPACE.s },
 });

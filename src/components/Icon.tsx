@@ -1,7 +1,7 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { usePalette } from '../theme/scheme';
+import { mapStyles, themedStyles, useTextColours } from '../theme/scheme';
 import type { IconName } from '../theme/symbols';
 import { PRESSED, tintOf, TOUCH_TARGET, type Colour, type Tone } from '../theme/tokens';
 
@@ -15,7 +15,9 @@ export function Icon({
   size?: number;
   colour?: Colour;
 }) {
-  return <MaterialDesignIcons aria-hidden name={name} size={size} color={usePalette()[colour]} />;
+  return (
+    <MaterialDesignIcons aria-hidden name={name} size={size} style={useTextColours()[colour]} />
+  );
 }
 
 export function IconDisc({
@@ -24,17 +26,11 @@ export function IconDisc({
   tone = 'primary',
 }: {
   name: IconName;
-  size?: number;
+  size?: keyof typeof discSizes;
   tone?: Tone;
 }) {
-  const disc = {
-    width: size,
-    height: size,
-    borderRadius: size / 2,
-    backgroundColor: tintOf(usePalette()[tone]),
-  };
   return (
-    <View style={[styles.centred, disc]}>
+    <View style={[styles.centred, discSizes[size], useTints()[tone]]}>
       <Icon name={name} size={size / 2} colour={tone} />
     </View>
   );
@@ -75,3 +71,14 @@ const styles = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },
   target: { width: TOUCH_TARGET, height: TOUCH_TARGET },
 });
+
+const discSizes = StyleSheet.create({
+  40: { width: 40, height: 40, borderRadius: 20 },
+  48: { width: 48, height: 48, borderRadius: 24 },
+  64: { width: 64, height: 64, borderRadius: 32 },
+  72: { width: 72, height: 72, borderRadius: 36 },
+});
+
+const useTints = themedStyles(palette =>
+  mapStyles(palette, colour => ({ backgroundColor: tintOf(colour) })),
+);

@@ -29,13 +29,20 @@ interface RowProps extends Props {
 }
 
 export function Row({ gap = 's', fill, wrap, spread, top, style, ...props }: RowProps) {
-  const options = [
-    fill && styles.fill,
-    wrap && styles.wrap,
-    spread && styles.spread,
-    top && styles.top,
-  ];
-  return <View {...props} style={[styles.row, gaps[gap], options, style]} />;
+  return (
+    <View
+      {...props}
+      style={[
+        styles.row,
+        gaps[gap],
+        fill && styles.fill,
+        wrap && styles.wrap,
+        spread && styles.spread,
+        top && styles.top,
+        style,
+      ]}
+    />
+  );
 }
 
 export function Divider() {

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { themedStyles, usePalette } from '../theme/scheme';
+import { mapStyles, themedStyles } from '../theme/scheme';
 import type { Tone } from '../theme/tokens';
 
 /** A bar filled to `share`, from 0 to 1. Say the figures in words beside it. */
@@ -12,7 +12,7 @@ export function Meter({
   label: string;
   tone?: Tone;
 }) {
-  const styles = useStyles();
+  const barsByColour = useBarsByColour();
   const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
   return (
     <View
@@ -21,14 +21,13 @@ export function Meter({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.track}
+      style={barsByColour.border}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: usePalette()[tone] }]} />
+      <View style={[barsByColour[tone], { width: `${percent}%` }]} />
     </View>
   );
 }
 
-const useStyles = themedStyles(palette => ({
-  track: { height: 8, borderRadius: 4, backgroundColor: palette.border },
-  fill: { height: 8, borderRadius: 4 },
-}));
+const useBarsByColour = themedStyles(palette =>
+  mapStyles(palette, backgroundColor => ({ height: 8, borderRadius: 4, backgroundColor })),
+);

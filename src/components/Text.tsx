@@ -1,5 +1,5 @@
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { mapStyles, themedStyles } from '../theme/scheme';
+import { mapStyles, useTextColours } from '../theme/scheme';
 import { FONTS, TYPE, type Colour } from '../theme/tokens';
 
 interface Props extends TextProps {
@@ -20,7 +20,7 @@ export function Text({
   style,
   ...props
 }: Props) {
-  const colours = useColours();
+  const colours = useTextColours();
   return (
     <NativeText
       {...props}
@@ -36,7 +36,6 @@ export function Text({
   );
 }
 
-const useColours = themedStyles(palette => mapStyles(palette, color => ({ color })));
 const sizes = StyleSheet.create(
   mapStyles(TYPE, type => ({ ...type, flexShrink: 1, maxWidth: '100%' })),
 );

@@ -1,4 +1,3 @@
-import { t } from 'i18next';
 import type { WhenAndWhere } from '../../domain/model/events';
 import type { Language, Person } from '../../domain/model/people';
 import { formatMoney, type Money } from '../../domain/money';
@@ -6,9 +5,11 @@ import type { Refusal } from '../../domain/refusals';
 import { DAY, HOUR, MINUTE, type Span } from '../../domain/time';
 import { formatInstant, formatSpan, type TimeStyle } from '../../domain/timeText';
 import { deviceTimeZone, localeFor } from '../i18n/locale';
+import { getTranslator } from '../i18n/translator';
 import { useLanguage } from './useLanguage';
 
 function formatsFor(language: Language) {
+  const t = getTranslator(language);
   const locale = localeFor(language);
   const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
   const tenths = new Intl.NumberFormat(locale, {
@@ -21,6 +22,7 @@ function formatsFor(language: Language) {
     formatSpan(times, timeZone, locale, deviceTimeZone);
 
   return {
+    t,
     locale,
     instant,
     span,

@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary';
 import { useMe } from '../hooks/useMe';
+import { useTranslator } from '../hooks/useTranslator';
 import { useUnread } from '../hooks/useUnread';
 import type { TextKey } from '../i18n';
 import { usePush } from '../screens/notifications/usePush';
@@ -30,7 +30,7 @@ const LOOKS: Partial<Record<TabName, Look>> = {
 };
 
 export function RoleTabs() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const { role } = useMe();
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();

@@ -1,13 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Screen } from '../components/Screen';
 import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary';
 import { Waiting } from '../components/Waiting';
 import { useLive } from '../hooks/useLive';
 import { MeContext } from '../hooks/useMe';
+import { useTranslator } from '../hooks/useTranslator';
 import { useLanguageInStep } from '../screens/account/language';
 import { userById } from '../services/api/users';
 import { useSession } from '../store/session';
@@ -32,7 +32,7 @@ const HEADER_TITLE_STYLE = {
 } as const;
 
 export function RootStack() {
-  const { t } = useTranslation();
+  const t = useTranslator();
   const scheme = useScheme();
   const theme = useMemo(() => navigationTheme(scheme), [scheme]);
   const accountId = useSession(state => state.accountId);

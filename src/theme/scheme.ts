@@ -26,3 +26,6 @@ export function mapStyles<Name extends string, Value, Style extends TextStyle>(
   const entries = Object.entries<Value>(table).map(([name, value]) => [name, createStyle(value)]);
   return Object.fromEntries(entries) as Record<Name, Style>;
 }
+
+/** One `color` style for each token. */
+export const useTextColours = themedStyles(palette => mapStyles(palette, color => ({ color })));

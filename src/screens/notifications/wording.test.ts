@@ -1,9 +1,10 @@
+import { t } from 'i18next';
 import { TOPIC_OF } from '../../../domain/model/notifications';
 import { LANGUAGES } from '../../../domain/model/people';
 import { speak } from '../../i18n';
 import { sentenceOf } from './wording';
 
-const format = { name: person => person.displayName, money: () => '$200.00' };
+const format = { t, name: person => person.displayName, money: () => '$200.00' };
 const say = (type, displayName = 'Olive Hart') =>
   sentenceOf({ type, person: { displayName }, money: {}, count: 1 }, format);
 

@@ -1,4 +1,3 @@
-import { t } from 'i18next';
 import type { Bid } from '../../../domain/model/bids';
 import { coverageOf, HOUR } from '../../../domain/time';
 import type { Format } from '../../hooks/useFormat';
@@ -18,10 +17,12 @@ export function hoursCovered(
     hours: format.number(count),
     covered: format.number(whole ? count : Math.floor(covered / TENTH) / 10),
   };
-  const share = t('offers.coverage.share', figures);
+  const share = format.t('offers.coverage.share', figures);
   return {
     whole,
     share,
-    sentence: whole ? t('offers.coverage.whole') : t('offers.coverage.part', { share }),
+    sentence: whole
+      ? format.t('offers.coverage.whole')
+      : format.t('offers.coverage.part', { share }),
   };
 }

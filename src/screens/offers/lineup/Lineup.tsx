@@ -68,6 +68,7 @@ function Board({ live, records }: { live: Live<unknown>; records: Records }) {
       }
     >
       <PagedList
+        rowsPerScreen={2}
         list={{ ...live, data: spots, hasMore: false, loadMore() {} }}
         header={<Suggestions event={event} spots={spots} lineup={lineup} />}
         blank={
