@@ -1,7 +1,7 @@
 import { App } from './App';
 import { MISSING_SETTINGS, SETTINGS } from './config/settings';
 import { MissingSettings } from './screens/setup/MissingSettings';
-import { openConnection } from './services/api/connection';
+import { createConnection, initializeClients } from './services/api/connection';
 import { phonePersistence } from './services/api/phonePersistence';
 import { phoneDevice } from './services/phone/phoneDevice';
 import type { Services } from './services/Services';
@@ -13,10 +13,8 @@ export function ReleaseApp() {
   const { FIREBASE_API_KEY: apiKey, FIREBASE_PROJECT_ID: projectId } = SETTINGS;
   // The operator's `PaymentSheet` and `push` adapters go here.
   services ??= {
-    connection: openConnection(
-      { apiKey, projectId },
-      phonePersistence(),
-      `https://us-central1-${projectId}.cloudfunctions.net`,
+    connection: createConnection(`https://us-central1-${projectId}.cloudfunctions.net`, () =>
+      initializeClients({ apiKey, projectId }, phonePersistence()),
     ),
     device: phoneDevice,
     operator: {

@@ -1,15 +1,20 @@
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
-import { openConnection } from '../../src/services/api/connection';
+import { createConnection, initializeClients } from '../../src/services/api/connection';
 import { functionsUrlOf, PROJECT_ID, type Ports } from '../stack/ports';
 
-export function emulatorConnection(host: string, ports: Ports, persistence: Persistence) {
-  const connection = openConnection(
-    { projectId: PROJECT_ID, apiKey: 'emulator' },
-    persistence,
-    functionsUrlOf(host, ports),
-  );
-  connectAuthEmulator(connection.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
-  connectFirestoreEmulator(connection.firestore, host, ports.firestore);
-  return connection;
+export function createEmulatorConnection(
+  host: string,
+  ports: Ports,
+  getPersistence: () => Persistence,
+) {
+  return createConnection(functionsUrlOf(host, ports), () => {
+    const clients = initializeClients(
+      { projectId: PROJECT_ID, apiKey: 'emulator' },
+      getPersistence(),
+    );
+    connectAuthEmulator(clients.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+    connectFirestoreEmulator(clients.firestore, host, ports.firestore);
+    return clients;
+  });
 }

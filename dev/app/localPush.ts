@@ -24,11 +24,11 @@ const tokenFor = (userId: string) => `local-${Platform.OS}-${userId}`;
  * the link `bunting://?push=ID`, or `/?push=ID` in a browser, plays a tap on that notification.
  */
 export function localPush(
-  { auth, firestore }: Connection,
+  connection: Connection,
   isDenied: (permission: 'notifications') => boolean,
 ): PushService {
   const read = async <Doc>(path: string) =>
-    (await getDoc(doc(firestore, path))).data() as Doc | undefined;
+    (await getDoc(doc(connection.firestore, path))).data() as Doc | undefined;
 
   async function isWanted({ userId, type }: Notification) {
     if (isDenied('notifications')) return false;
@@ -38,7 +38,7 @@ export function localPush(
 
   function watchNew(userId: string, since: number, deliver: (notification: Notification) => void) {
     const arriving = query(
-      collection(firestore, 'notifications'),
+      collection(connection.firestore, 'notifications'),
       where('userId', '==', userId),
       where('read', '==', false),
       where('createdAt', '>', since),
@@ -57,13 +57,17 @@ export function localPush(
     );
   }
 
-  const signedInId = () => auth.authStateReady().then(() => auth.currentUser?.uid);
+  const signedInId = () =>
+    connection.auth.authStateReady().then(() => connection.auth.currentUser?.uid);
 
   return {
     async register() {
       if (isDenied('notifications')) return 'denied';
       const userId = await signedInId();
-      if (userId) await updateDoc(doc(firestore, 'users', userId), { pushToken: tokenFor(userId) });
+      if (userId)
+        await updateDoc(doc(connection.firestore, 'users', userId), {
+          pushToken: tokenFor(userId),
+        });
       return 'granted';
     },
 

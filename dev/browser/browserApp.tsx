@@ -4,7 +4,7 @@ import { terminate } from 'firebase/firestore';
 import { App } from '../../src/App';
 import { signIn } from '../../src/services/api/auth';
 import { connect } from '../../src/services/api/connection';
-import { emulatorConnection } from '../app/emulatorConnection';
+import { createEmulatorConnection } from '../app/emulatorConnection';
 import { localServices } from '../app/localServices';
 import { PASSWORD } from '../logins';
 import { portsFrom } from '../stack/ports';
@@ -21,7 +21,11 @@ addEventListener('message', ({ origin, data }) => {
 });
 
 const ports = portsFrom(Number(process.env.BUNTING_PORT));
-const connection = emulatorConnection(location.hostname, ports, browserLocalPersistence);
+const connection = createEmulatorConnection(
+  location.hostname,
+  ports,
+  () => browserLocalPersistence,
+);
 connect(connection);
 // The emulator keeps evaluating the listeners of a closed page unless its client is terminated.
 addEventListener('pagehide', ({ persisted }) => {

@@ -9,6 +9,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <script type="module" src="/main.ts"></script>
+    <script type="module" src="%ENTRY%"></script>
   </body>
 </html>

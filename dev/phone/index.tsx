@@ -5,17 +5,17 @@ import { App } from '../../src/App';
 import { SETTINGS } from '../../src/config/settings';
 import { phonePersistence } from '../../src/services/api/phonePersistence';
 import { phoneDevice } from '../../src/services/phone/phoneDevice';
-import { emulatorConnection } from '../app/emulatorConnection';
+import { createEmulatorConnection } from '../app/emulatorConnection';
 import { localServices } from '../app/localServices';
 import { DEV_PORT, portsFrom } from '../stack/ports';
 import { MissingTokenNotice } from './MissingTokenNotice';
 
 // The emulators run on the machine that served this bundle.
 const { hostname } = new URL(NativeModules.SourceCode.getConstants().scriptURL);
-const connection = emulatorConnection(
+const connection = createEmulatorConnection(
   hostname,
   portsFrom(Number(BUNTING_PORT || DEV_PORT)),
-  phonePersistence(),
+  phonePersistence,
 );
 const PinMap = SETTINGS.MAPBOX_ACCESS_TOKEN ? phoneDevice.PinMap : MissingTokenNotice;
 const services = localServices(connection, { ...phoneDevice, PinMap });

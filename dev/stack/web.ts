@@ -1,10 +1,12 @@
 import path from 'node:path';
-import type { InlineConfig } from 'vite';
+import { transform } from '@swc/core';
+import type { InlineConfig, Plugin } from 'vite';
 import { onStop } from './command';
 import { LOOPBACK } from './emulators';
 import type { Ports } from './ports';
 
-const APP_ROOT = 'dev/browser';
+const ROOT = 'dev/browser';
+const APP_ENTRY = 'dev/browser/main.ts';
 
 // Libraries ship browser twins of their files. The app's own source has none.
 const extensions = [
@@ -21,19 +23,37 @@ const extensions = [
 ];
 const moduleTypes = { '.js': 'jsx' } as const;
 
+/** Evaluates the screens and the Firebase SDK on first use, as Metro's inline requires do on a phone. */
+const inlineRequires: Plugin = {
+  name: 'inline-requires',
+  apply: 'build',
+  transform: {
+    filter: { id: { exclude: /node_modules/ }, code: [/from ["']firebase\//, 'screen: () =>'] },
+    handler(code) {
+      const lazy = this.parse(code).body.flatMap(node =>
+        node.type === 'ImportDeclaration' ? node.source.value : [],
+      );
+      return transform(code, { jsc: { target: 'esnext' }, module: { type: 'commonjs', lazy } });
+    },
+  },
+};
+
 function createViteConfig(
   mode: 'development' | 'production',
   ports: Ports,
   outDir?: string,
+  entry = APP_ENTRY,
 ): InlineConfig {
   return {
     mode,
     configFile: false,
-    root: APP_ROOT,
+    root: ROOT,
     cacheDir: path.resolve('.cache/vite'),
     logLevel: 'error',
+    plugins: [inlineRequires],
     define: {
       global: 'globalThis',
+      'import.meta.env.ENTRY': JSON.stringify(`./${path.relative(ROOT, entry)}`),
       'process.env.BUNTING_PORT': String(ports.web),
       __DEV__: String(mode === 'development'),
     },
@@ -61,10 +81,10 @@ export async function serveSource(ports: Ports, host: string): Promise<void> {
   await server.listen();
 }
 
-/** Builds the page in `root` for production and serves it on a free port. Resolves to its URL. */
-export async function serveBuild(ports: Ports, outDir: string, root = APP_ROOT): Promise<string> {
+/** Builds the module `entry` for production and serves it on a free port. Resolves to its URL. */
+export async function serveBuild(ports: Ports, outDir: string, entry?: string): Promise<string> {
   const { build, preview } = await import('vite');
-  const config = { ...createViteConfig('production', ports, outDir), root };
+  const config = createViteConfig('production', ports, outDir, entry);
   await build(config);
   const server = await preview({
     ...config,

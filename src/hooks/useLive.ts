@@ -5,6 +5,7 @@ import type { Source } from '../services/api/sources';
 import { readCache, writeCache } from '../services/storage/cache';
 import { useOnline } from '../store/network';
 import { shareUnchanged } from './shareUnchanged';
+import { useHasFirstFrame } from './useFirstFrame';
 
 const FIRST_RESPONSE_TIMEOUT_MS = 8_000;
 const OFFLINE: Refusal = { code: 'offline' };
@@ -31,6 +32,7 @@ export function useLive<Data>(given: Source<Data> | null): Live<Data> {
   // eslint-disable-next-line react-hooks/exhaustive-deps -- Sources with one key are the same.
   const source = useMemo(() => given, [key]);
   const online = useOnline();
+  const canWatch = useHasFirstFrame() && online;
   const [attempt, retry] = useReducer((count: number) => count + 1, 0);
   const [latest, setLatest] = useState<Answer<Data>>();
   const cached = useMemo(
@@ -39,7 +41,7 @@ export function useLive<Data>(given: Source<Data> | null): Live<Data> {
   );
 
   useEffect(() => {
-    if (!source || !online) return undefined;
+    if (!source || !canWatch) return undefined;
     const { key } = source;
     const report = (refusal: Refusal) =>
       setLatest(previous => ({ ...(previous?.key === key && previous), key, refusal }));
@@ -60,7 +62,7 @@ export function useLive<Data>(given: Source<Data> | null): Live<Data> {
       clearTimeout(timeout);
       unsubscribe();
     };
-  }, [source, cached, online, attempt]);
+  }, [source, cached, canWatch, attempt]);
 
   const answer = latest?.key === key ? latest : undefined;
   const fresh = answer?.data !== undefined;

@@ -5,7 +5,7 @@ import { connect, type Connection } from '../services/api/connection';
 import { followNetwork, useNetwork } from './network';
 import { flushOutbox } from './outbox';
 import { usePreferences } from './preferences';
-import { followSignIn, openAccount, useSession } from './session';
+import { openAccount, useSession } from './session';
 
 /** Loads everything the first paint needs from the device. It resolves to a function that stops. */
 export async function startApp(connection: Connection): Promise<() => void> {
@@ -20,7 +20,6 @@ export async function startApp(connection: Connection): Promise<() => void> {
     useNetwork.subscribe((now, before) => now.online && !before.online && flushOutbox()),
     followNetwork(),
     refreshNetworkOnForeground(),
-    followSignIn(),
   ];
   return () => stops.forEach(stop => stop());
 }

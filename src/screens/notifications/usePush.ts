@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { Notification } from '../../../domain/model/notifications';
+import { useHasFirstFrame } from '../../hooks/useFirstFrame';
 import { useFormat } from '../../hooks/useFormat';
 import { useServices } from '../../hooks/useServices';
 import { useOnline } from '../../store/network';
@@ -10,7 +11,8 @@ import { sentenceOf } from './wording';
 
 /** Registers for push, toasts one that arrives in the foreground, and opens one that is tapped. */
 export function usePush(): void {
-  const { push } = useServices();
+  const services = useServices();
+  const push = useHasFirstFrame() ? services.push : undefined;
   const online = useOnline();
   const format = useFormat();
   const { isTargetFocused, openTarget } = useTargets();

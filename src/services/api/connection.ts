@@ -2,20 +2,34 @@ import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { getFirestore, type Firestore } from 'firebase/firestore';
 
-export interface Connection {
+interface Clients {
   auth: Auth;
   firestore: Firestore;
+}
+
+export interface Connection extends Clients {
   /** The address under which each Cloud Function answers by its name. */
   functionsUrl: string;
 }
 
-export function openConnection(
-  options: FirebaseOptions,
-  persistence: Persistence,
-  functionsUrl: string,
-): Connection {
+export function initializeClients(options: FirebaseOptions, persistence: Persistence): Clients {
   const app = initializeApp(options);
-  return { auth: initializeAuth(app, { persistence }), firestore: getFirestore(app), functionsUrl };
+  return { auth: initializeAuth(app, { persistence }), firestore: getFirestore(app) };
+}
+
+/** `createClients` runs on first use, so that launching the app does not evaluate the Firebase SDK. */
+export function createConnection(functionsUrl: string, createClients: () => Clients): Connection {
+  let clients: Clients | undefined;
+  const getClients = () => (clients ??= createClients());
+  return {
+    functionsUrl,
+    get auth() {
+      return getClients().auth;
+    },
+    get firestore() {
+      return getClients().firestore;
+    },
+  };
 }
 
 let current: Connection | undefined;
