@@ -69,3 +69,13 @@ test('an interrupted sign-up resumes at the next sign-in, however the e-mail is 
   const [{ id }] = await market.list('users', { email, role: 'planner' });
   expect(await market.get('providerProfiles', id)).toMatchObject({ category: 'planning' });
 });
+
+test('saving a profile scrolls to a missing category', async ({ phoneOf }) => {
+  const phone = await phoneOf();
+  await signUp(phone, { name: 'Harbour Kitchen', role: 'Vendor' });
+  await chooseCity(phone, 'Galway');
+
+  await phone.tap('Save');
+
+  await expect(phone.text('Choose one.')).toBeInViewport({ ratio: 1 });
+});

@@ -19,7 +19,7 @@ function showKeyboard(fieldBottom) {
   const field = screen.UNSAFE_getByType(TextBox).findByType(View).instance;
   scrollView.getNativeScrollRef = () => ({ getBoundingClientRect: createRectGetter(100, 400) });
   scrollView.scrollTo = jest.fn();
-  props.innerViewRef.current = { getBoundingClientRect: createRectGetter(50, 900) };
+  props.onScroll({ nativeEvent: { contentOffset: { y: 50 } } });
   field.getBoundingClientRect = createRectGetter(fieldBottom - 90, fieldBottom);
 
   fireEvent(screen.getByLabelText('Terms'), 'focus');

@@ -14,9 +14,9 @@ export function ChoiceField<Values extends FieldValues, Output>({
   choices,
   ...bound
 }: Props & Bound<Values, string | null, Output>) {
-  const { value, onChange, error } = useField<Values, string | null, Output>(bound);
+  const { ref, value, onChange, error } = useField<Values, string | null, Output>(bound);
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field ref={ref} label={label} hint={hint} error={error}>
       <ChipGroup label={label} choices={choices} value={value} onChange={onChange} />
     </Field>
   );

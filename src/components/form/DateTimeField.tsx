@@ -17,7 +17,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
   const t = useTranslator();
   const format = useFormat();
   const { ClockPicker } = useServices().device;
-  const { value, onChange, error } = useField<Values, string, Output>(bound);
+  const { ref, value, onChange, error } = useField<Values, string, Output>(bound);
   const [picking, setPicking] = useState<ClockPickerProps['part'] | null>(null);
 
   const boxFor = (part: ClockPickerProps['part']) => ({
@@ -31,7 +31,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
     onChange(picked);
   };
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field ref={ref} label={label} hint={hint} error={error}>
       <Row wrap>
         <PickerBox icon="calendar-outline" {...boxFor('date')} />
         <PickerBox icon="clock-outline" {...boxFor('time')} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import {
   useController,
   type Control,
@@ -6,11 +6,13 @@ import {
   type FieldValues,
   type Path,
 } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { refusalOfRule } from '../../../domain/refusals';
 import { useFormat } from '../../hooks/useFormat';
 import { themedStyles } from '../../theme/scheme';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../theme/tokens';
-import { Column, Row } from '../Layout';
+import { useScrollTarget } from '../FormScrollView';
+import { Row } from '../Layout';
 import { Text } from '../Text';
 
 /** The props that tie a field to one value of a form. */
@@ -35,7 +37,12 @@ export function useField<Values extends FieldValues, Value, Output>({
   };
 }
 
+/** React Hook Form calls `focus` on the first invalid field of a submitted form. */
+export type FieldRef = Ref<{ focus(): void }>;
+
 interface Props {
+  /** For a control that takes no keyboard focus. Its `focus` scrolls the field into view. */
+  ref?: FieldRef;
   label?: string;
   hint?: string;
   error?: string;
@@ -45,9 +52,11 @@ interface Props {
 }
 
 /** A label above a control, and its error or hint below. */
-export function Field({ label, hint, error, counter, children }: Props) {
+export function Field({ ref, label, hint, error, counter, children }: Props) {
+  const { fieldRef, scrollToField } = useScrollTarget();
+  useImperativeHandle(ref, () => ({ focus: scrollToField }));
   return (
-    <Column gap="xs">
+    <View ref={fieldRef} style={styles.field}>
       {label ? (
         <Text size="small" weight="medium">
           {label}
@@ -71,9 +80,11 @@ export function Field({ label, hint, error, counter, children }: Props) {
           ) : null}
         </Row>
       ) : null}
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: SPACE.xs } });
 
 /** The outline that every kind of field shares. */
 export const useBoxStyles = themedStyles(palette => ({

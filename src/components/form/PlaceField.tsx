@@ -21,13 +21,13 @@ export function PlaceField<Values extends FieldValues, Output>({
   ...bound
 }: Props & Bound<Values, Place | null, Output>) {
   const navigation = useNavigation();
-  const { value, onChange, error } = useField<Values, Place | null, Output>(bound);
+  const { ref, value, onChange, error } = useField<Values, Place | null, Output>(bound);
   const open = () => {
     usePlaceRequest.setState({ initial: value, townOnly, onPick: onChange });
     navigation.navigate('LocationPicker');
   };
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field ref={ref} label={label} hint={hint} error={error}>
       <PickerBox
         label={label}
         icon="map-marker-outline"

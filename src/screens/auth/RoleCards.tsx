@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { ROLES, type Role } from '../../../domain/roles';
-import { Field, useBoxStyles } from '../../components/form/Field';
+import { Field, useBoxStyles, type FieldRef } from '../../components/form/Field';
 import { Icon, IconDisc } from '../../components/Icon';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -9,6 +9,7 @@ import { ROLE_ICONS } from '../../theme/symbols';
 import { PRESSED, SPACE } from '../../theme/tokens';
 
 interface Props {
+  ref: FieldRef;
   value: unknown;
   onChange(role: Role): void;
   error?: string;
@@ -16,12 +17,12 @@ interface Props {
 
 const CARD = { gap: SPACE.m, paddingVertical: SPACE.m };
 
-export function RoleCards({ value, onChange, error }: Props) {
+export function RoleCards({ ref, value, onChange, error }: Props) {
   const { t } = useTranslation();
   const box = useBoxStyles();
   return (
     <Column role="radiogroup" aria-label={t('auth.roleQuestion')}>
-      <Field hint={t('auth.roleHint')} error={error}>
+      <Field ref={ref} hint={t('auth.roleHint')} error={error}>
         <Text size="heading">{t('auth.roleQuestion')}</Text>
       </Field>
       {ROLES.map(role => {

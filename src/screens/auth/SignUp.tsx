@@ -15,7 +15,7 @@ import { useSignUp } from './useSignUp';
 export function SignUp() {
   const { t } = useTranslation();
   const { control, submit, resuming } = useSignUp();
-  const { ref, ...role } = useField({ control, name: 'role' });
+  const role = useField({ control, name: 'role' });
   return (
     <Screen footer={<ActionButton label={t('auth.createAccount')} action={submit} />}>
       <Card title={resuming ? t('auth.finishTitle') : undefined}>

@@ -127,7 +127,7 @@ export const OFFER_TOPICS: Topic[] = [
     en: {
       question: "How do I check a provider's profile?",
       answer:
-        "Tap the provider's name on their offer. The profile shows their bio, service area, rating, reviews, completed engagements, gallery and albums. Reviews come only from people who completed a booking with them.",
+        "Tap the provider's name on their offer. The profile shows their bio, service area, rating, reviews, completed bookings, gallery and albums. Reviews come only from people who completed a booking with them.",
     },
     es: {
       question: '¿Cómo veo el perfil de un proveedor?',
