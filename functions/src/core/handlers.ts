@@ -3,7 +3,6 @@ import type { User } from '../../../domain/model/people';
 import type { JobHandlers } from '../jobs/kinds';
 import type { Backend } from './backend';
 import type { Commit } from './commit';
-import type { Database } from './database';
 import type { DocumentReader } from './documentReader';
 
 /** What the caller's sign-in token says. */
@@ -46,7 +45,7 @@ export type Handler<Name extends ActionName> =
     }
   | {
       preload(
-        db: Database,
+        backend: Backend,
         userId: string,
         input: InputOf<Name>,
       ): Promise<(call: StagedCall) => Promise<ResultOf<Name>>>;

@@ -76,7 +76,7 @@ export async function runAction(
   if ('preload' in handler) {
     const [call, finishAction] = await Promise.all([
       createStagedCall(),
-      handler.preload(db, identity.uid, input),
+      handler.preload(backend, identity.uid, input),
     ]);
     return finishAction(call);
   }

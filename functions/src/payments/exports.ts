@@ -43,7 +43,7 @@ export const exportCalendar: Handler<'exportCalendar'> = {
 };
 
 export const exportEventPayments: Handler<'exportEventPayments'> = {
-  async preload(db, userId, { eventId }) {
+  async preload({ db }, userId, { eventId }) {
     const firstPage = await readFirstPage(db.all('payments').where('eventId', '==', eventId));
     return async call => {
       // A charge names the event's owner too, which saves reading the event.
@@ -55,7 +55,7 @@ export const exportEventPayments: Handler<'exportEventPayments'> = {
 };
 
 export const exportEarnings: Handler<'exportEarnings'> = {
-  async preload(db, userId) {
+  async preload({ db }, userId) {
     const firstPage = await readFirstPage(db.all('payments').where('providerId', '==', userId));
     return async call => exportCharges(call, await readAllCharges(call, firstPage));
   },

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Area } from '../core/handlers';
 import { gazetteerIn } from './gazetteer';
 import { searchPlaces } from './searchPlaces';
@@ -6,8 +7,12 @@ import { townsAround } from './townsAround';
 export const places = {
   actions: {
     searchPlaces: {
-      staged: async ({ backend }, { query, near }) =>
-        searchPlaces(gazetteerIn(backend.dataFolder), query, near),
+      async preload({ dataFolder }, _userId, { query, near }) {
+        // The search blocks the event loop, so the account's read has to be sent first.
+        await setImmediate();
+        const results = searchPlaces(gazetteerIn(dataFolder), query, near);
+        return async () => results;
+      },
     },
     townsAround: {
       staged: async ({ backend }, pin) => townsAround(gazetteerIn(backend.dataFolder), pin),
