@@ -16,6 +16,8 @@ export type PhotoRefusal =
 export const PHOTO_LIMITS = {
   megabytes: 10,
   megapixels: 64,
+  /** The longest side of a stored picture, in pixels. */
+  storedSide: 1600,
   atOnce: 20,
   photos: 300,
   albums: 12,

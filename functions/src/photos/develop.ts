@@ -3,7 +3,7 @@ import { PHOTO_LIMITS } from '../../../domain/actions/photos';
 import { Refused } from '../../../domain/refusals';
 
 const SIZES = {
-  full: { width: 1600, height: 1600, fit: 'inside' },
+  full: { width: PHOTO_LIMITS.storedSide, height: PHOTO_LIMITS.storedSide, fit: 'inside' },
   thumbnail: { width: 400, height: 400, fit: 'cover' },
 } satisfies Record<string, ResizeOptions>;
 

@@ -1,9 +1,7 @@
 import { launchImageLibrary } from 'react-native-image-picker';
+import { PHOTO_LIMITS } from '../../../domain/actions/photos';
 import { Refused } from '../../../domain/refusals';
 import type { PickedPhoto } from '../Device';
-
-/** Larger than any picture that the server keeps, and a fraction of a camera's upload. */
-const LONGEST_SIDE = 2048;
 
 export async function pickPhotos(limit: number): Promise<PickedPhoto[]> {
   const {
@@ -13,8 +11,8 @@ export async function pickPhotos(limit: number): Promise<PickedPhoto[]> {
   } = await launchImageLibrary({
     mediaType: 'photo',
     selectionLimit: limit,
-    maxWidth: LONGEST_SIDE,
-    maxHeight: LONGEST_SIDE,
+    maxWidth: PHOTO_LIMITS.storedSide,
+    maxHeight: PHOTO_LIMITS.storedSide,
     quality: 0.9,
     includeBase64: true,
     // The server cannot decode HEIC, so the phone hands over JPEG.
