@@ -49,15 +49,15 @@ test('acceptance check 6: offers sort by price or rating, and compare side by si
   await phone.inspect('offers-empty');
 
   await bid();
+  await expect
+    .poll(() => market.list('bids', { eventId: event.id, seenByOrganizer: true }))
+    .toHaveLength(3);
   await phone.choose('Rating');
   await expect(cards(phone)).toContainText(['4.9', '4.5', 'New']);
   await phone.choose('Price');
   await expect(cards(phone)).toContainText(['$85.00', '$900.00', '$1,000.00']);
   await expect(phone.card('Casa Paleta')).toContainText('Covers 1 of 6 hours');
   await expect(phone.card('Fig & Thyme')).toContainText('$50.00 over cap');
-  await expect
-    .poll(() => market.list('bids', { eventId: event.id, seenByOrganizer: true }))
-    .toHaveLength(3);
   await phone.inspect('offers');
 
   await phone.card('Casa Paleta').getByRole('checkbox').click();
