@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { createContext, useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Live } from '../hooks/useLive';
 import { useTranslator } from '../hooks/useTranslator';
@@ -55,7 +55,18 @@ export function Screen({ children, footer, fixed }: Props) {
         </FormScrollView>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: Math.max(bottom, SPACE.m) }]}>{footer}</View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="always"
+          scrollsToTop={false}
+          style={styles.footer}
+          contentContainerStyle={[
+            styles.footerContent,
+            { paddingBottom: Math.max(bottom, SPACE.m) },
+          ]}
+        >
+          {footer}
+        </ScrollView>
       ) : (
         <View style={{ height: bottom }} />
       )}
@@ -111,14 +122,16 @@ function OfflineBanner() {
 const useStyles = themedStyles(palette => ({
   page: { flex: 1, backgroundColor: palette.page },
   content: { flexGrow: 1, padding: SPACE.l, gap: SPACE.m },
+  // A notice in large text can make the footer taller than the screen.
   footer: {
-    gap: SPACE.s,
-    paddingHorizontal: SPACE.l,
-    paddingTop: SPACE.m,
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '60%',
     borderTopWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
+  footerContent: { gap: SPACE.s, paddingHorizontal: SPACE.l, paddingTop: SPACE.m },
   banner: {
     flexDirection: 'row',
     justifyContent: 'center',

@@ -11,6 +11,9 @@ interface Props extends TextProps {
   fill?: boolean;
 }
 
+/** At a larger scale a price is wider than a small phone's card, and breaks between its digits. */
+const MAX_DISPLAY_SCALE = 1.4;
+
 export function Text({
   size = 'body',
   weight,
@@ -23,6 +26,7 @@ export function Text({
   const colours = useTextColours();
   return (
     <NativeText
+      maxFontSizeMultiplier={size === 'display' ? MAX_DISPLAY_SCALE : undefined}
       {...props}
       style={[
         sizes[size],
