@@ -110,12 +110,12 @@ export const EVENT_TOPICS: Topic[] = [
     en: {
       question: "How do I change an event's date or place?",
       answer:
-        "Open the event, tap “Edit event”, then “Save changes”. After a new date or place, bidders are asked to keep or revise their bids, and booked providers have to reconfirm. If one can't make it, that booking is cancelled and refunded. A new guest count only notifies bidders.",
+        "Open the event, tap “Edit event”, then “Save changes”. After a new date or place, bidders are asked to keep or revise their bids, and booked providers have to reconfirm. If one can't make it, that booking is cancelled and refunded. A new guest count only notifies bidders. If another phone changed the same details, tap “Compare changes” to choose what to keep.",
     },
     es: {
       question: '¿Cómo cambio la fecha o el lugar de un evento?',
       answer:
-        'Abre el evento, toca «Editar evento» y luego «Guardar cambios». Con otra fecha u otro lugar, quienes ofertaron deben mantener o modificar su oferta, y los proveedores reservados deben reconfirmar. Si alguno no puede, esa reserva se cancela y se reembolsa. Cambiar los invitados solo genera un aviso.',
+        'Abre el evento, toca «Editar evento» y luego «Guardar cambios». Con otra fecha u otro lugar, quienes ofertaron deben mantener o modificar su oferta, y los proveedores reservados deben reconfirmar. Si alguno no puede, esa reserva se cancela y se reembolsa. Cambiar los invitados solo genera un aviso. Si otro teléfono cambió los mismos datos, toca «Comparar cambios» para elegir qué conservar.',
     },
   },
   {
