@@ -55,6 +55,16 @@ export function movesEvent(plan: EventPlan, event: Event): boolean {
   return datesDiffer(before, after) || placesDiffer(before, after);
 }
 
+/** The time zone of `place`, or `timeZone` until a place is chosen. */
+export const getEventTimeZone = ({ place, timeZone }: Pick<EventPlan, 'place' | 'timeZone'>) =>
+  place?.timeZone ?? timeZone;
+
+/** `plan` as it reads back once it is stored. */
+export const normalizePlan = (plan: EventPlan): EventPlan => ({
+  ...plan,
+  timeZone: getEventTimeZone(plan),
+});
+
 /** The plan that an event and these needs stand for. */
 export function planOf(event: Event, needs: Need[]): EventPlan {
   const { title, description, startAt, endAt, timeZone, place, guestCount } = event;

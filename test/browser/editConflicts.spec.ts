@@ -127,6 +127,7 @@ test('an offline draft that another phone changed is kept for review, with both 
 
   await phone.setOffline(false);
   await phone.sees('This event was changed on another device.');
+  await phone.lacks('Try again');
   await phone.tap('Review');
   await expect(phone.field('Guest count')).toHaveValue('120');
   await phone.tap('Save draft');
@@ -134,4 +135,30 @@ test('an offline draft that another phone changed is kept for review, with both 
   await expect
     .poll(() => market.get('events', eventId))
     .toMatchObject({ title: 'Orchard supper', guestCount: 120 });
+});
+
+test("a phone's own offline save syncs under its open form without a conflict", async ({
+  market,
+  phoneOf,
+}) => {
+  const owner = await market.join('owner');
+  const eventId = newId();
+  await owner.call('saveDraft', { eventId, plan: market.plan() });
+  const phone = await phoneOf(owner);
+  await phone.tap(/^Garden party/);
+  await phone.fill({ Title: 'Orchard supper', Note: 'Buffet' });
+  await phone.setOffline(true);
+  await phone.sees("You're offline");
+  await phone.tap('Save draft');
+  await phone.tap(/^Orchard supper/);
+  await phone.fill({ Title: 'Harvest dinner', Note: 'Three courses' });
+
+  await phone.setOffline(false);
+  await expect.poll(() => market.get('events', eventId)).toMatchObject({ title: 'Orchard supper' });
+  await phone.tap('Publish');
+
+  await expect
+    .poll(() => market.get('events', eventId))
+    .toMatchObject({ title: 'Harvest dinner', status: 'open' });
+  expect(await market.list('needs', { eventId })).toMatchObject([{ note: 'Three courses' }]);
 });

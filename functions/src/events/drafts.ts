@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import type { InputOf } from '../../../domain/actions';
-import { faultsInPlan, planOf } from '../../../domain/eventPlan';
+import { faultsInPlan, normalizePlan, planOf } from '../../../domain/eventPlan';
 import type { Event } from '../../../domain/model/events';
 import { Refused } from '../../../domain/refusals';
 import type { Commit } from '../core/commit';
@@ -8,7 +8,7 @@ import type { CallerCommit, Handler } from '../core/handlers';
 import { consumeRateLimit } from '../core/rates';
 import { Dossier, openDossier } from './dossier';
 import { requireNoEditConflict } from './editConflict';
-import { factsOf, newEvent, newNeed, normalizePlan } from './records';
+import { factsOf, newEvent, newNeed } from './records';
 
 export const saveDraft: Handler<'saveDraft'> = async (commit, input) => {
   const isNew = !(await ownEventIfAny(commit, input.eventId));

@@ -1,9 +1,8 @@
 import { isEqual } from 'es-toolkit';
 import type { InputOf } from '../../../domain/actions';
-import { getEditablePlan } from '../../../domain/eventPlan';
+import { getEditablePlan, normalizePlan } from '../../../domain/eventPlan';
 import type { EventRecords } from '../../../domain/model/events';
 import { Refused } from '../../../domain/refusals';
-import { normalizePlan } from './records';
 
 /** Refuses a `plan` that would replace a version of `records` that its sender has not seen. */
 export function requireNoEditConflict(

@@ -1,15 +1,13 @@
 import type { EventPlan, PlannedNeed } from '../../../domain/actions/events';
+import { getEventTimeZone } from '../../../domain/eventPlan';
 import { needIdOf, type Event, type Need } from '../../../domain/model/events';
 import type { CallerCommit } from '../core/handlers';
 
 /** The fields of an event that its plan sets. */
 export const factsOf = ({ needs, ...facts }: EventPlan) => ({
   ...facts,
-  timeZone: facts.place?.timeZone ?? facts.timeZone,
+  timeZone: getEventTimeZone(facts),
 });
-
-/** `plan` as it reads back once it is stored. */
-export const normalizePlan = (plan: EventPlan): EventPlan => ({ ...plan, ...factsOf(plan) });
 
 export function newEvent({ user, now }: CallerCommit, id: string, plan: EventPlan): Event {
   return {

@@ -95,8 +95,42 @@ describe('after a queued save', () => {
     expect(merged).toMatchObject({ title: 'Ball', basePlans });
   });
 
+  test("it stops being a base once another device's change makes the server refuse it", () => {
+    const { merged } = mergeChanges({ title: 'Ball' }, { guestCount: 120 }, { basePlans });
+    expect(merged.basePlans).toEqual([createPlan({ guestCount: 120 })]);
+  });
+
   test('its arrival does not undo a later revert', () => {
     const { merged } = mergeChanges({ title: 'Gala' }, { title: 'Ball' }, { basePlans });
     expect(merged.title).toBe('Gala');
+  });
+});
+
+describe("the device's own queued save is no conflict", () => {
+  const mergeInOrder = (values, storedPlans) =>
+    storedPlans.reduce(({ merged }, plan) => mergeValues(merged, plan, LOCALE), { merged: values });
+
+  test("if the server replaced the time zone of its plans with the venue's", () => {
+    const place = { timeZone: 'Asia/Tokyo' };
+    const sentPlans = ['Gala', 'Ball'].map(title => createPlan({ title, place }));
+    const storedPlans = sentPlans.map(plan => ({ ...plan, timeZone: place.timeZone }));
+    const values = createValues({ title: 'Dance', place }, sentPlans);
+    expect(mergeInOrder(values, storedPlans).merged).toMatchObject({
+      title: 'Dance',
+      basePlans: [storedPlans[1]],
+    });
+  });
+
+  test.each([
+    ['event', { title: 'Ball' }],
+    ['needs', { needs: [{ ...CAKE, note: 'Lemon' }] }],
+  ])('if the snapshot of its %s arrives first', (_, firstChanges) => {
+    const queuedPlan = createPlan({ title: 'Ball', needs: [{ ...CAKE, note: 'Lemon' }] });
+    const localChanges = { title: 'Dance', needs: [{ ...CAKE, note: 'Plum' }] };
+    const values = createValues(localChanges, [BASE_PLAN, queuedPlan]);
+    expect(mergeInOrder(values, [createPlan(firstChanges), queuedPlan]).merged).toMatchObject({
+      title: 'Dance',
+      needs: [{ note: 'Plum' }],
+    });
   });
 });

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import type { EventPlan } from '../../../../domain/actions/events';
+import { normalizePlan } from '../../../../domain/eventPlan';
 import { planSchema, withPlan, type PlanValues } from './planForm';
 
 /** The fields of a group depend on each other, so they are always taken from the same side. */
@@ -16,6 +17,7 @@ const FIELD_GROUPS = {
 } satisfies Record<string, (keyof PlanValues)[]>;
 
 export type FieldGroup = keyof typeof FIELD_GROUPS;
+type Selector = (version: PlanValues) => unknown;
 export type Side = 'local' | 'remote';
 /** The side that the user chose for each conflict, by field group or need key. */
 export type Resolutions = Partial<Record<string, Side>>;
@@ -53,25 +55,34 @@ export function mergeValues(
   );
   const normalizedValues = parsed.success ? formatPlan(parsed.output) : values;
 
-  function chooseSide(select: (version: PlanValues) => unknown): Side | undefined {
-    const [local, remote] = [select(normalizedValues), select(sides.remote)];
-    if (isEqual(local, remote) || bases.some(base => isEqual(select(base), remote))) return 'local';
+  const isChangedRemotely = (select: Selector) =>
+    !bases.some(base => isEqual(select(base), select(sides.remote)));
+
+  function chooseSide(select: Selector): Side | undefined {
+    const local = select(normalizedValues);
+    if (isEqual(local, select(sides.remote)) || !isChangedRemotely(select)) return 'local';
     if (bases.length > 0 && bases.every(base => isEqual(select(base), local))) return 'remote';
     return undefined;
   }
 
+  const groups = Object.keys(FIELD_GROUPS) as FieldGroup[];
+  const needKeys = [...new Set([...values.needs, ...storedPlan.needs].map(({ key }) => key))];
+  const hasRemoteChange =
+    groups.some(group => isChangedRemotely(version => pickGroup(version, group))) ||
+    needKeys.some(needKey => isChangedRemotely(version => findNeed(version, needKey)));
+
   const merged: PlanValues = {
     ...values,
     needs: [],
-    basePlans: advanceBasePlans(basePlans, storedPlan),
+    basePlans: [storedPlan, ...(hasRemoteChange ? [] : listPendingSaves(basePlans, storedPlan))],
   };
   const conflicts: Conflicts = { ...sides, groups: [], needKeys: [] };
-  for (const group of Object.keys(FIELD_GROUPS) as FieldGroup[]) {
+  for (const group of groups) {
     const side = chooseSide(version => pickGroup(version, group)) ?? resolutions[group];
     if (side) Object.assign(merged, pickGroup(sides[side], group));
     else conflicts.groups.push(group);
   }
-  for (const needKey of new Set([...values.needs, ...storedPlan.needs].map(({ key }) => key))) {
+  for (const needKey of needKeys) {
     const side = chooseSide(version => findNeed(version, needKey)) ?? resolutions[needKey];
     const need = side && findNeed(sides[side], needKey);
     if (need) merged.needs.push(need);
@@ -80,8 +91,12 @@ export function mergeValues(
   return conflicts.groups.length + conflicts.needKeys.length > 0 ? { conflicts } : { merged };
 }
 
-/** Makes `storedPlan` the oldest base. Later ones are this device's saves, which may yet arrive. */
-function advanceBasePlans(basePlans: EventPlan[], storedPlan: EventPlan): EventPlan[] {
-  const index = basePlans.findIndex(plan => isEqual(plan, storedPlan));
-  return index >= 0 ? basePlans.slice(index) : [storedPlan];
+/**
+ * The device's saves in `basePlans` that may still arrive after `storedPlan`. An event and its needs
+ * come in separate snapshots, so `storedPlan` can combine two of `basePlans` and equal neither.
+ */
+function listPendingSaves(basePlans: EventPlan[], storedPlan: EventPlan): EventPlan[] {
+  const saves = basePlans.slice(1);
+  const arrivedIndex = saves.findIndex(plan => isEqual(normalizePlan(plan), storedPlan));
+  return arrivedIndex >= 0 ? saves.slice(arrivedIndex + 1) : saves;
 }

@@ -8,6 +8,7 @@ import {
   type EventPlan,
   type PlannedNeed,
 } from '../../../../domain/actions/events';
+import { getEventTimeZone } from '../../../../domain/eventPlan';
 import { listOf } from '../../../../domain/fields';
 import { currencyOfCountry } from '../../../../domain/localCurrency';
 import type { Place } from '../../../../domain/model/place';
@@ -54,9 +55,6 @@ export function blankValues({ timeZone, countryCode }: Place, now: number): Plan
   };
 }
 
-const zoneOf = ({ place, timeZone }: Pick<PlanValues, 'place' | 'timeZone'>) =>
-  place?.timeZone ?? timeZone;
-
 /** Lays all or part of a plan over a form. Its needs are added to the form's. */
 export function withPlan(values: PlanValues, plan: Partial<EventPlan>, locale: string): PlanValues {
   const { startAt, endAt, guestCount, budget, needs = [], ...untyped } = plan;
@@ -65,8 +63,8 @@ export function withPlan(values: PlanValues, plan: Partial<EventPlan>, locale: s
     minor === null ? '' : editableAmount(minor, next.currency, locale);
   return {
     ...next,
-    ...(startAt !== undefined && { startAt: instantToVenueTime(startAt, zoneOf(next)) }),
-    ...(endAt !== undefined && { endAt: instantToVenueTime(endAt, zoneOf(next)) }),
+    ...(startAt !== undefined && { startAt: instantToVenueTime(startAt, getEventTimeZone(next)) }),
+    ...(endAt !== undefined && { endAt: instantToVenueTime(endAt, getEventTimeZone(next)) }),
     ...(guestCount !== undefined && { guestCount: String(guestCount) }),
     ...(budget !== undefined && { budget: amount(budget) }),
     needs: [...next.needs, ...needs.map(need => ({ ...need, budgetCap: amount(need.budgetCap) }))],
@@ -93,8 +91,8 @@ export function planSchema(
   });
   const eachField = v.object({
     ...eventFields,
-    startAt: typedTime(eventFields.startAt, zoneOf(values)),
-    endAt: typedTime(eventFields.endAt, zoneOf(values)),
+    startAt: typedTime(eventFields.startAt, getEventTimeZone(values)),
+    endAt: typedTime(eventFields.endAt, getEventTimeZone(values)),
     guestCount: typedCount(eventFields.guestCount),
     budget: typedAmount(eventFields.budget, values.currency, locale),
     needs: listOf(need, EVENT_LIMITS.needs),

@@ -20,7 +20,8 @@ export function RefusedDraft({ parcel }: { parcel: DraftParcel }) {
   const { eventId } = parcel.input;
   const reason = format.refusal(parcel.refusal);
   const published = parcel.refusal.code === 'already_published';
-  const retry = !published && (
+  const canRetry = !published && parcel.refusal.code !== 'edit_conflict';
+  const retry = canRetry && (
     <Button compact kind="outlined" label={t('common.retry')} onPress={() => retryParcel(parcel)} />
   );
 
