@@ -5,7 +5,10 @@ import { useTranslator } from '../hooks/useTranslator';
 import { usePalette } from '../theme/scheme';
 import { SPACE } from '../theme/tokens';
 import { Column } from './Layout';
+import { createListSpacing } from './listSpacing';
 import { StaleNotice, Waiting } from './Waiting';
+
+const LIST_SPACING = createListSpacing(SPACE.m);
 
 interface Props<Row> {
   list: Paged<Row>;
@@ -32,6 +35,7 @@ export function PagedList<Row extends { id: string }>({
   const stale = list.data && list.refusal && list.refusal.code !== 'offline';
   return (
     <FlatList
+      {...LIST_SPACING}
       tabIndex={0}
       data={list.data}
       renderItem={({ item }) => renderRow(item)}
@@ -59,4 +63,4 @@ export function PagedList<Row extends { id: string }>({
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, padding: SPACE.l, gap: SPACE.m } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, padding: SPACE.l } });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import type { Person } from '../../../domain/model/people';
 import { Blank } from '../../components/Blank';
+import { createListSpacing } from '../../components/listSpacing';
 import { ReportSheet } from '../../components/safety/ReportSheet';
 import { StaleNotice, Waiting } from '../../components/Waiting';
 import { useFormat } from '../../hooks/useFormat';
@@ -56,6 +57,7 @@ export function Transcript({ bidId, other }: { bidId: string; other: Person }) {
         </View>
       )}
       <FlatList
+        {...LIST_SPACING}
         ref={scroller}
         inverted
         tabIndex={0}
@@ -85,8 +87,9 @@ export function Transcript({ bidId, other }: { bidId: string; other: Person }) {
 
 /** A new message scrolls into view only for someone who is not reading further up. */
 const STAY_PUT = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+const LIST_SPACING = createListSpacing(SPACE.s);
 
 const styles = StyleSheet.create({
-  content: { padding: SPACE.l, gap: SPACE.s },
+  content: { padding: SPACE.l },
   blank: { flexGrow: 1 },
 });

@@ -5,6 +5,7 @@ import type { Person } from '../../../../domain/model/people';
 import { Card } from '../../../components/Card';
 import { IconDisc } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
+import { createListSpacing } from '../../../components/listSpacing';
 import { Screen } from '../../../components/Screen';
 import { ShowMore } from '../../../components/ShowMore';
 import { Text } from '../../../components/Text';
@@ -35,6 +36,7 @@ export function Portfolio({ owner, above, below }: Props) {
   return (
     <Screen fixed footer={portfolio.mine && <UploadTray addPhotos={portfolio.addPhotos} />}>
       <FlatList
+        {...LIST_SPACING}
         tabIndex={0}
         data={rowStarts}
         keyExtractor={String}
@@ -85,7 +87,9 @@ function NoPhotos({ mine, album, albums }: PortfolioState) {
   );
 }
 
+const LIST_SPACING = createListSpacing(SPACE.xs);
+
 const styles = StyleSheet.create({
-  content: { padding: SPACE.l, gap: SPACE.xs },
+  content: { padding: SPACE.l },
   below: { paddingTop: SPACE.m },
 });
