@@ -1,6 +1,5 @@
 import path from 'node:path';
-import { transform } from '@swc/core';
-import type { InlineConfig, Plugin } from 'vite';
+import type { InlineConfig } from 'vite';
 import { onStop } from './command';
 import { LOOPBACK } from './emulators';
 import type { Ports } from './ports';
@@ -23,21 +22,6 @@ const extensions = [
 ];
 const moduleTypes = { '.js': 'jsx' } as const;
 
-/** Evaluates the screens and the Firebase SDK on first use, as Metro's inline requires do on a phone. */
-const inlineRequires: Plugin = {
-  name: 'inline-requires',
-  apply: 'build',
-  transform: {
-    filter: { id: { exclude: /node_modules/ }, code: [/from ["']firebase\//, 'screen: () =>'] },
-    handler(code) {
-      const lazy = this.parse(code).body.flatMap(node =>
-        node.type === 'ImportDeclaration' ? node.source.value : [],
-      );
-      return transform(code, { jsc: { target: 'esnext' }, module: { type: 'commonjs', lazy } });
-    },
-  },
-};
-
 function createViteConfig(
   mode: 'development' | 'production',
   ports: Ports,
@@ -50,7 +34,6 @@ function createViteConfig(
     root: ROOT,
     cacheDir: path.resolve('.cache/vite'),
     logLevel: 'error',
-    plugins: [inlineRequires],
     define: {
       global: 'globalThis',
       'import.meta.env.ENTRY': JSON.stringify(`./${path.relative(ROOT, entry)}`),
