@@ -17,6 +17,7 @@ import {
   getDocs,
   getFirestore,
   query,
+  setLogLevel,
   where,
 } from 'firebase/firestore';
 import {
@@ -49,7 +50,11 @@ const adminFirestore = getFirestore(adminApp);
 const [host, port] = process.env.FIRESTORE_EMULATOR_HOST.split(':');
 connectFirestoreEmulator(adminFirestore, host, Number(port), { mockUserToken: 'owner' });
 
-afterAll(() => Promise.all(getApps().map(deleteApp)));
+afterAll(async () => {
+  await Promise.all(getApps().map(deleteApp));
+  // A count query cannot be cancelled, and Jest fails the run if the SDK logs its rejection after this.
+  setLogLevel('silent');
+});
 
 /** Starts the app with whatever the device has stored. `url` is the link that launches it. */
 export async function launchApp({ url = null, isConnected = true } = {}) {
