@@ -42,6 +42,8 @@ function createViteConfig(
     },
     resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
     optimizeDeps: {
+      // The dependency scanner does not substitute %ENTRY% in index.html.
+      entries: path.relative(ROOT, entry),
       extensions: ['.jsx', '.tsx'],
       rolldownOptions: { resolve: { extensions }, moduleTypes },
     },
