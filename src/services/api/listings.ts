@@ -11,6 +11,7 @@ function asOfNow<Row>(name: unknown[], listAt: (now: number) => ListSource<Row>)
   return {
     key,
     count: () => current().count(),
+    createRangeWatcher: () => current().createRangeWatcher(),
     first: count => ({
       key: `${key}:${count}`,
       watch: (onData, onError) => current().first(count).watch(onData, onError),

@@ -2,12 +2,15 @@ import {
   collection,
   collectionGroup,
   doc,
+  endAt,
   getCountFromServer,
   limit,
   onSnapshot,
   orderBy,
   query,
+  startAfter,
   where,
+  type DocumentSnapshot,
   type OrderByDirection,
   type Query,
   type WhereFilterOp,
@@ -25,10 +28,31 @@ export interface Source<Data> {
   watch(onData: (data: Data) => void, onError: (error: unknown) => void): () => void;
 }
 
+/** One version of a row. A listener reports the same object until the row changes. */
+export interface Entry<Row> {
+  row: Row;
+  /** The position of this version in its list. It stays valid after the row moves or is deleted. */
+  cursor: DocumentSnapshot;
+}
+
+export interface Range {
+  startAfter?: Entry<unknown>;
+  endAt?: Entry<unknown>;
+  limit?: number;
+}
+
+export type WatchRange<Row> = (
+  range: Range,
+  onData: (entries: Entry<Row>[]) => void,
+  onError: (error: unknown) => void,
+) => () => void;
+
 export interface ListSource<Row> {
   key: string;
   /** The first rows, live. */
   first(count: number): Source<Row[]>;
+  /** All ranges of one watcher share a query, even if the list's filters depend on the time. */
+  createRangeWatcher(): WatchRange<Row>;
   /** How many rows there are, counting no further than `COUNT_LIMIT`. */
   count(): Promise<number>;
 }
@@ -88,20 +112,26 @@ function collectionAt(path: string): Query {
 
 export function listAt<Row>(path: string, filters: Filter[], ...orders: Order[]): ListSource<Row> {
   const key = `${path}?${JSON.stringify([filters, orders])}`;
-  const upTo = (count: number) =>
+  const createQuery = (range: Range) =>
     query(
       collectionAt(path),
       ...filters.map(filter => where(...filter)),
       ...orders.map(order => orderBy(...order)),
-      limit(count),
+      ...(range.startAfter ? [startAfter(range.startAfter.cursor)] : []),
+      ...(range.endAt ? [endAt(range.endAt.cursor)] : []),
+      ...(range.limit === undefined ? [] : [limit(range.limit)]),
     );
+  const watchRange: WatchRange<Row> = (range, ...listeners) =>
+    watchEntries(createQuery(range), ...listeners);
   return {
     key,
     first: count => ({
       key: `${key}:${count}`,
-      watch: (...listeners) => watchRows(upTo(count), ...listeners),
+      watch: (onData, onError) =>
+        watchRange({ limit: count }, entries => onData(entries.map(({ row }) => row)), onError),
     }),
-    count: async () => (await getCountFromServer(upTo(COUNT_LIMIT))).data().count,
+    createRangeWatcher: () => watchRange,
+    count: async () => (await getCountFromServer(createQuery({ limit: COUNT_LIMIT }))).data().count,
   };
 }
 
@@ -127,22 +157,23 @@ export function fetched<Data>(key: string, fetch: () => Promise<Data>): Source<D
 }
 
 /** Unchanged rows keep their identity, so memoised list items do not render again. */
-function watchRows<Row>(
+function watchEntries<Row>(
   rows: Query,
-  onData: (rows: Row[]) => void,
+  onData: (entries: Entry<Row>[]) => void,
   onError: (error: unknown) => void,
 ) {
-  const known = new Map<string, Row>();
+  const known = new Map<string, Entry<Row>>();
   let hasServerSnapshot = false;
   return onSnapshot(
     rows,
     WITH_METADATA,
     snapshot => {
       const changes = snapshot.docChanges();
-      for (const change of changes) known.set(change.doc.id, change.doc.data() as Row);
+      for (const change of changes)
+        known.set(change.doc.id, { row: change.doc.data() as Row, cursor: change.doc });
       if (hasServerSnapshot ? changes.length === 0 : snapshot.metadata.fromCache) return;
       hasServerSnapshot = true;
-      onData(snapshot.docs.map(({ id }) => known.get(id) as Row));
+      onData(snapshot.docs.map(({ id }) => known.get(id) as Entry<Row>));
     },
     error => {
       if (hasServerSnapshot) reportRevocation(error);
