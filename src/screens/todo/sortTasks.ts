@@ -1,6 +1,6 @@
 import type { OwedMove } from '../../../domain/workflow';
 
-type TaskKind = OwedMove | 'answerBid' | 'reviewRevision' | 'reviewOffers';
+export type TaskKind = OwedMove | 'answerBid' | 'reviewRevision' | 'reviewOffers';
 
 export interface RankedTask {
   kind: TaskKind;
@@ -20,6 +20,9 @@ const PRIORITIES: Record<TaskKind, number> = {
   reviewOffers: 5,
   review: 6,
 };
+
+export const isMoreUrgent = (kind: TaskKind, otherKind: TaskKind) =>
+  PRIORITIES[kind] < PRIORITIES[otherKind];
 
 /** Returns `tasks` by priority, and those of equal priority by event start. */
 export function sortTasks<Task extends RankedTask>(tasks: Task[]): Task[] {
