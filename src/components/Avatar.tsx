@@ -1,7 +1,8 @@
 import { Image, StyleSheet, View } from 'react-native';
 import type { Person } from '../../domain/model/people';
 import { addressOf } from '../services/api/connection';
-import { themedStyles } from '../theme/scheme';
+import { usePalette } from '../theme/scheme';
+import { getDiscStyle, getFillStyle } from '../theme/styles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -20,7 +21,10 @@ function initialsOf(name: string): string {
 export function Avatar({ person, size = 48 }: { person: Person; size?: keyof typeof TEXT_SIZES }) {
   const initials = person.deleted ? '' : initialsOf(person.displayName);
   return (
-    <View aria-hidden style={[useStyles().disc, sizes[size]]}>
+    <View
+      aria-hidden
+      style={[getDiscStyle(size), getFillStyle(usePalette().secondary), styles.clipped]}
+    >
       {initials ? (
         <Text size={TEXT_SIZES[size]} weight="semibold" colour="onFill" allowFontScaling={false}>
           {initials}
@@ -35,18 +39,4 @@ export function Avatar({ person, size = 48 }: { person: Person; size?: keyof typ
   );
 }
 
-const sizes = StyleSheet.create({
-  32: { width: 32, height: 32, borderRadius: 16 },
-  48: { width: 48, height: 48, borderRadius: 24 },
-  60: { width: 60, height: 60, borderRadius: 30 },
-  96: { width: 96, height: 96, borderRadius: 48 },
-});
-
-const useStyles = themedStyles(palette => ({
-  disc: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    backgroundColor: palette.secondary,
-  },
-}));
+const styles = StyleSheet.create({ clipped: { overflow: 'hidden' } });

@@ -1,8 +1,9 @@
-import { Button as ButtonBase } from '@gluestack-ui/themed/build/components/Button';
+import { createButton } from '@gluestack-ui/button';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { useTranslator } from '../hooks/useTranslator';
 import { useOnline } from '../store/network';
-import { mapStyles, themedStyles, usePalette } from '../theme/scheme';
+import { usePalette } from '../theme/scheme';
+import { getFillStyle, memoizeStyle } from '../theme/styles';
 import type { IconName } from '../theme/symbols';
 import { CONTROL_HEIGHT, PRESSED, RADIUS, SPACE, TOUCH_TARGET } from '../theme/tokens';
 import { Icon } from './Icon';
@@ -23,7 +24,14 @@ interface Props {
   compact?: boolean;
 }
 
-const WHEN_PRESSED = { ':active': PRESSED };
+// The themed Button would make Home evaluate gluestack's style engine and all of react-native-svg.
+const GluestackButton = createButton({
+  Root: Pressable,
+  Text,
+  Group: View,
+  Spinner: ActivityIndicator,
+  Icon,
+});
 
 export function Button({
   label,
@@ -42,45 +50,38 @@ export function Button({
   const reason = needsConnection && !online ? t('refusals.offline') : disabledBecause;
   const tone = reason ? 'border' : destructive ? 'error' : 'primary';
   const ink = reason ? 'quiet' : kind === 'filled' ? 'onFill' : tone;
-  const kindStyles = { filled: useFills()[tone], outlined: useOutlines()[tone], plain: styles.low };
-  const style = [styles.button, compact && styles.low, kindStyles[kind]];
-  const disabled = Boolean(reason) || busy;
-  const baseProps = { 'aria-label': label, 'aria-busy': busy, onPress: () => onPress() };
-  const content = (
-    <>
-      {busy ? (
-        <ActivityIndicator aria-hidden color={palette[ink]} />
-      ) : (
-        icon && <Icon name={icon} colour={ink} />
-      )}
-      <Text weight="semibold" size={compact ? 'small' : 'body'} colour={ink} centred>
-        {label}
-      </Text>
-    </>
-  );
+  const kindStyles = {
+    filled: getFillStyle(palette[tone]),
+    outlined: [getOutlineStyle(palette[tone]), getFillStyle(palette.card)],
+    plain: styles.low,
+  };
+  // List rows hold several compact buttons each, and gluestack's are slower to mount.
+  const Base = compact ? Pressable : GluestackButton;
 
   return (
     <View style={[styles.frame, compact && styles.sharing]}>
-      {compact ? (
-        // List rows hold several compact buttons each, and gluestack's are slow to mount.
-        <Pressable
-          {...baseProps}
-          role="button"
-          disabled={disabled}
-          style={({ pressed }) => [style, pressed && PRESSED]}
-        >
-          {content}
-        </Pressable>
-      ) : (
-        <ButtonBase
-          {...baseProps}
-          isDisabled={disabled}
-          sx={WHEN_PRESSED}
-          style={StyleSheet.flatten(style)}
-        >
-          {content}
-        </ButtonBase>
-      )}
+      <Base
+        role="button"
+        aria-label={label}
+        aria-busy={busy}
+        disabled={Boolean(reason) || busy}
+        onPress={() => onPress()}
+        style={({ pressed }) => [
+          styles.button,
+          compact && styles.low,
+          kindStyles[kind],
+          pressed && PRESSED,
+        ]}
+      >
+        {busy ? (
+          <ActivityIndicator aria-hidden color={palette[ink]} />
+        ) : (
+          icon && <Icon name={icon} colour={ink} />
+        )}
+        <Text weight="semibold" size={compact ? 'small' : 'body'} colour={ink} centred>
+          {label}
+        </Text>
+      </Base>
       {reason ? (
         <Text size="caption" colour="quiet" centred>
           {reason}
@@ -90,16 +91,7 @@ export function Button({
   );
 }
 
-const useFills = themedStyles(palette =>
-  mapStyles(palette, backgroundColor => ({ backgroundColor })),
-);
-const useOutlines = themedStyles(palette =>
-  mapStyles(palette, borderColor => ({
-    borderColor,
-    borderWidth: 1.5,
-    backgroundColor: palette.card,
-  })),
-);
+const getOutlineStyle = memoizeStyle((borderColor: string) => ({ borderColor, borderWidth: 1.5 }));
 
 const styles = StyleSheet.create({
   frame: { gap: SPACE.xs, maxWidth: '100%' },

@@ -1,7 +1,8 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { mapStyles, themedStyles, useTextColours } from '../theme/scheme';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { usePalette } from '../theme/scheme';
+import { getDiscStyle, getFillStyle, getTextColourStyle, memoizeStyle } from '../theme/styles';
 import type { IconName } from '../theme/symbols';
 import { PRESSED, tintOf, TOUCH_TARGET, type Colour, type Tone } from '../theme/tokens';
 
@@ -15,8 +16,16 @@ export function Icon({
   size?: number;
   colour?: Colour;
 }) {
+  // The library's component wraps each glyph in two components, a state and an effect for dynamic
+  // font loading. The font is linked into the app, so a Text with its exported glyph map suffices.
   return (
-    <MaterialDesignIcons aria-hidden name={name} size={size} style={useTextColours()[colour]} />
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[getGlyphStyle(size), getTextColourStyle(usePalette()[colour])]}
+    >
+      {String.fromCodePoint(glyphMap[name])}
+    </Text>
   );
 }
 
@@ -26,11 +35,11 @@ export function IconDisc({
   tone = 'primary',
 }: {
   name: IconName;
-  size?: keyof typeof discSizes;
+  size?: number;
   tone?: Tone;
 }) {
   return (
-    <View style={[styles.centred, discSizes[size], useTints()[tone]]}>
+    <View style={[getDiscStyle(size), getFillStyle(tintOf(usePalette()[tone]))]}>
       <Icon name={name} size={size / 2} colour={tone} />
     </View>
   );
@@ -59,7 +68,7 @@ export function IconButton({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.centred, styles.target, (pressed || disabled) && PRESSED]}
+      style={({ pressed }) => [styles.target, (pressed || disabled) && PRESSED]}
     >
       <Icon name={icon} size={24} colour={disabled ? 'quiet' : colour} />
       {children}
@@ -67,18 +76,16 @@ export function IconButton({
   );
 }
 
+const getGlyphStyle = memoizeStyle((fontSize: number) => ({
+  fontFamily: 'MaterialDesignIcons',
+  fontSize,
+}));
+
 const styles = StyleSheet.create({
-  centred: { alignItems: 'center', justifyContent: 'center' },
-  target: { width: TOUCH_TARGET, height: TOUCH_TARGET },
+  target: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });
-
-const discSizes = StyleSheet.create({
-  40: { width: 40, height: 40, borderRadius: 20 },
-  48: { width: 48, height: 48, borderRadius: 24 },
-  64: { width: 64, height: 64, borderRadius: 32 },
-  72: { width: 72, height: 72, borderRadius: 36 },
-});
-
-const useTints = themedStyles(palette =>
-  mapStyles(palette, colour => ({ backgroundColor: tintOf(colour) })),
-);

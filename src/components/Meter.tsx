@@ -1,5 +1,6 @@
-import { View } from 'react-native';
-import { mapStyles, themedStyles } from '../theme/scheme';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../theme/scheme';
+import { getFillStyle } from '../theme/styles';
 import type { Tone } from '../theme/tokens';
 
 /** A bar filled to `share`, from 0 to 1. Say the figures in words beside it. */
@@ -12,7 +13,7 @@ export function Meter({
   label: string;
   tone?: Tone;
 }) {
-  const barsByColour = useBarsByColour();
+  const palette = usePalette();
   const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
   return (
     <View
@@ -21,13 +22,11 @@ export function Meter({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={barsByColour.border}
+      style={[styles.bar, getFillStyle(palette.border)]}
     >
-      <View style={[barsByColour[tone], { width: `${percent}%` }]} />
+      <View style={[styles.bar, getFillStyle(palette[tone]), { width: `${percent}%` }]} />
     </View>
   );
 }
 
-const useBarsByColour = themedStyles(palette =>
-  mapStyles(palette, backgroundColor => ({ height: 8, borderRadius: 4, backgroundColor })),
-);
+const styles = StyleSheet.create({ bar: { height: 8, borderRadius: 4 } });

@@ -1,5 +1,6 @@
 import { useTranslator } from '../hooks/useTranslator';
-import { mapStyles, themedStyles } from '../theme/scheme';
+import { usePalette } from '../theme/scheme';
+import { memoizeStyle } from '../theme/styles';
 import { STATUS_TONES, type Status } from '../theme/symbols';
 import { RADIUS, SPACE, tintOf, type Tone } from '../theme/tokens';
 import { Text } from './Text';
@@ -7,7 +8,7 @@ import { Text } from './Text';
 /** Coloured text on its own tint. It keeps its contrast on a card only. Put it in a row. */
 export function Pill({ label, tone }: { label: string; tone: Tone }) {
   return (
-    <Text size="caption" weight="semibold" colour={tone} style={useStyles()[tone]}>
+    <Text size="caption" weight="semibold" colour={tone} style={getPillStyle(usePalette()[tone])}>
       {label}
     </Text>
   );
@@ -21,12 +22,10 @@ export function StatusPill({ status }: { status: Exclude<Status, EventOnlyStatus
   return <Pill label={t(`common.statuses.${status}`)} tone={STATUS_TONES[status]} />;
 }
 
-const useStyles = themedStyles(palette =>
-  mapStyles(palette, colour => ({
-    paddingHorizontal: SPACE.m,
-    paddingVertical: 6,
-    borderRadius: RADIUS.card,
-    overflow: 'hidden' as const,
-    backgroundColor: tintOf(colour),
-  })),
-);
+const getPillStyle = memoizeStyle((colour: string) => ({
+  paddingHorizontal: SPACE.m,
+  paddingVertical: 6,
+  borderRadius: RADIUS.card,
+  overflow: 'hidden',
+  backgroundColor: tintOf(colour),
+}));

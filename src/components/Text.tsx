@@ -1,5 +1,6 @@
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { mapStyles, useTextColours } from '../theme/scheme';
+import { usePalette } from '../theme/scheme';
+import { getTextColourStyle, memoizeStyle } from '../theme/styles';
 import { FONTS, TYPE, type Colour } from '../theme/tokens';
 
 interface Props extends TextProps {
@@ -23,15 +24,15 @@ export function Text({
   style,
   ...props
 }: Props) {
-  const colours = useTextColours();
+  const palette = usePalette();
   return (
     <NativeText
       maxFontSizeMultiplier={size === 'display' ? MAX_DISPLAY_SCALE : undefined}
       {...props}
       style={[
-        sizes[size],
-        colours[colour],
-        weight && weights[weight],
+        getTypeStyle(size),
+        getTextColourStyle(palette[colour]),
+        weight && getFontStyle(FONTS[weight]),
         centred && styles.centred,
         fill && styles.fill,
         style,
@@ -40,10 +41,12 @@ export function Text({
   );
 }
 
-const sizes = StyleSheet.create(
-  mapStyles(TYPE, type => ({ ...type, flexShrink: 1, maxWidth: '100%' })),
-);
-const weights = StyleSheet.create(mapStyles(FONTS, fontFamily => ({ fontFamily })));
+const getTypeStyle = memoizeStyle((size: keyof typeof TYPE) => ({
+  ...TYPE[size],
+  flexShrink: 1,
+  maxWidth: '100%',
+}));
+const getFontStyle = memoizeStyle((fontFamily: string) => ({ fontFamily }));
 const styles = StyleSheet.create({
   centred: { textAlign: 'center' },
   fill: { flex: 1, minWidth: 0 },

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PALETTES, type Palette, type Scheme } from './tokens';
 
 export const SchemeContext = createContext<Scheme>('light');
@@ -17,15 +17,3 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return (sheets[scheme] ??= StyleSheet.create(build(PALETTES[scheme])));
   };
 }
-
-/** Builds one style for each entry of a token table. */
-export function mapStyles<Name extends string, Value, Style extends TextStyle>(
-  table: Record<Name, Value>,
-  createStyle: (value: Value) => Style,
-) {
-  const entries = Object.entries<Value>(table).map(([name, value]) => [name, createStyle(value)]);
-  return Object.fromEntries(entries) as Record<Name, Style>;
-}
-
-/** One `color` style for each token. */
-export const useTextColours = themedStyles(palette => mapStyles(palette, color => ({ color })));
