@@ -1,5 +1,5 @@
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
-import { ReleaseApp } from './src/ReleaseApp';
+import { createReleaseApp } from './src/ReleaseApp';
 
-AppRegistry.registerComponent(name, () => ReleaseApp);
+AppRegistry.registerComponent(name, createReleaseApp);

@@ -1,32 +1,44 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './components/ToastHost';
 import { FirstFrameContext, useFrameDrawn } from './hooks/useFirstFrame';
 import { ServicesContext } from './hooks/useServices';
 import { RootStack } from './navigation/RootStack';
+import { connect } from './services/api/connection';
 import type { Services } from './services/Services';
-import { OnlineContext, useNetwork } from './store/network';
+import { loadStoredState } from './store/loadStoredState';
+import { followNetwork, OnlineContext, useNetwork } from './store/network';
+import { flushOutboxOnReconnect } from './store/outbox';
 import { usePreferences } from './store/preferences';
 import { followSignIn } from './store/session';
-import { startApp } from './store/startApp';
 import { Themed } from './theme/Themed';
 
-export function App({ services }: { services: Services }) {
-  const [started, setStarted] = useState(false);
-  useEffect(() => {
-    const starting = startApp(services.connection);
-    void starting.then(() => setStarted(true));
-    return () => void starting.then(stop => stop());
-  }, [services]);
+/** Returns the root component. Storage is read from this call on, while React itself starts. */
+export function createApp(services: Services): ComponentType {
+  connect(services.connection);
+  let isStateLoaded = false;
+  const loading = loadStoredState().then(() => {
+    isStateLoaded = true;
+  });
 
-  const hasFirstFrame = useFrameDrawn(started);
+  return function Root() {
+    const [isReady, setIsReady] = useState(isStateLoaded);
+    useEffect(() => void loading.then(() => setIsReady(true)), []);
+    return isReady && <App services={services} />;
+  };
+}
+
+function App({ services }: { services: Services }) {
+  useEffect(() => followNetwork(), []);
+  useEffect(() => flushOutboxOnReconnect(), []);
+
+  const hasFirstFrame = useFrameDrawn();
   useEffect(() => (hasFirstFrame ? followSignIn() : undefined), [hasFirstFrame]);
 
   const appearance = usePreferences(state => state.appearance);
   useEffect(() => services.device.setAppearance(appearance), [services, appearance]);
   const online = useNetwork(state => state.online);
 
-  if (!started) return null;
   return (
     <ServicesContext value={services}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

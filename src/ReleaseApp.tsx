@@ -1,18 +1,15 @@
-import { App } from './App';
+import { createApp } from './App';
 import { MISSING_SETTINGS, SETTINGS } from './config/settings';
 import { MissingSettings } from './screens/setup/MissingSettings';
 import { createConnection, initializeClients } from './services/api/connection';
 import { phonePersistence } from './services/api/phonePersistence';
 import { phoneDevice } from './services/phone/phoneDevice';
-import type { Services } from './services/Services';
 
-let services: Services | undefined;
-
-export function ReleaseApp() {
-  if (MISSING_SETTINGS.length > 0) return <MissingSettings names={MISSING_SETTINGS} />;
+export function createReleaseApp() {
+  if (MISSING_SETTINGS.length > 0) return () => <MissingSettings names={MISSING_SETTINGS} />;
   const { FIREBASE_API_KEY: apiKey, FIREBASE_PROJECT_ID: projectId } = SETTINGS;
   // The operator's `PaymentSheet` and `push` adapters go here.
-  services ??= {
+  return createApp({
     connection: createConnection(`https://us-central1-${projectId}.cloudfunctions.net`, () =>
       initializeClients({ apiKey, projectId }, phonePersistence()),
     ),
@@ -22,6 +19,5 @@ export function ReleaseApp() {
       privacyUrl: SETTINGS.PRIVACY_URL,
       supportEmail: SETTINGS.SUPPORT_EMAIL,
     },
-  };
-  return <App services={services} />;
+  });
 }

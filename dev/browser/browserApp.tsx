@@ -1,9 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import { browserLocalPersistence } from 'firebase/auth';
 import { terminate } from 'firebase/firestore';
-import { App } from '../../src/App';
+import { createApp } from '../../src/App';
 import { signIn } from '../../src/services/api/auth';
-import { connect } from '../../src/services/api/connection';
 import { createEmulatorConnection } from '../app/emulatorConnection';
 import { localServices } from '../app/localServices';
 import { PASSWORD } from '../logins';
@@ -26,11 +25,11 @@ const connection = createEmulatorConnection(
   ports,
   () => browserLocalPersistence,
 );
-connect(connection);
 // The emulator keeps evaluating the listeners of a closed page unless its client is terminated.
 addEventListener('pagehide', ({ persisted }) => {
   if (!persisted) void terminate(connection.firestore);
 });
 parent.postMessage('loaded');
 
-export const element = <App services={localServices(connection, browserDevice, isDenied)} />;
+const App = createApp(localServices(connection, browserDevice, isDenied));
+export const element = <App />;

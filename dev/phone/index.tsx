@@ -1,7 +1,7 @@
 import { BUNTING_PORT } from '@env';
 import { AppRegistry, NativeModules } from 'react-native';
 import { name } from '../../app.json';
-import { App } from '../../src/App';
+import { createApp } from '../../src/App';
 import { SETTINGS } from '../../src/config/settings';
 import { phonePersistence } from '../../src/services/api/phonePersistence';
 import { phoneDevice } from '../../src/services/phone/phoneDevice';
@@ -20,6 +20,6 @@ const connection = createEmulatorConnection(
 const PinMap = SETTINGS.MAPBOX_ACCESS_TOKEN ? phoneDevice.PinMap : MissingTokenNotice;
 const services = localServices(connection, { ...phoneDevice, PinMap });
 
-export const DebugApp = () => <App services={services} />;
+export const createDebugApp = () => createApp(services);
 
-AppRegistry.registerComponent(name, () => DebugApp);
+AppRegistry.registerComponent(name, createDebugApp);

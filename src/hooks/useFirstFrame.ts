@@ -8,11 +8,11 @@ export const FirstFrameContext = createContext(true);
  */
 export const useHasFirstFrame = () => useContext(FirstFrameContext);
 
-/** Becomes true after the frame in which `isRendered` first is. */
-export function useFrameDrawn(isRendered: boolean): boolean {
+/** Becomes true after the frame in which the component mounts. */
+export function useFrameDrawn(): boolean {
   const [isDrawn, setIsDrawn] = useState(false);
   useEffect(() => {
-    if (isRendered) requestAnimationFrame(() => setIsDrawn(true));
-  }, [isRendered]);
+    requestAnimationFrame(() => setIsDrawn(true));
+  }, []);
   return isDrawn;
 }

@@ -77,7 +77,7 @@ export function RootStack() {
               name={name}
               navigationKey={stage}
               getComponent={ROUTES[name].screen as () => ComponentType}
-              options={{ title: t(ROUTES[name].title), headerShown: name !== 'Welcome' }}
+              options={() => ({ title: t(ROUTES[name].title), headerShown: name !== 'Welcome' })}
             />
           ))}
         </Stack.Navigator>

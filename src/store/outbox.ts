@@ -86,3 +86,7 @@ export async function flushOutbox(): Promise<void> {
   }
   flushing = false;
 }
+
+/** Returns an unsubscribe function. */
+export const flushOutboxOnReconnect = () =>
+  useNetwork.subscribe((state, previous) => state.online && !previous.online && flushOutbox());

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { accountKey, deviceKey } from '../services/storage/keys';
 
-/** A store that is kept in AsyncStorage. `startApp` hydrates it before the first paint. */
+/** A store that is kept in AsyncStorage. `loadStoredState` hydrates it before the first paint. */
 export function deviceStore<State extends object>(name: string, initial: State) {
   const storage = createJSONStorage<State>(() => AsyncStorage);
   return create(persist(() => initial, { name: deviceKey(name), storage, skipHydration: true }));

@@ -29,7 +29,7 @@ import {
   ScrollView,
 } from 'react-native';
 import { PASSWORD } from '../../dev/logins';
-import { DebugApp } from '../../dev/phone';
+import { createDebugApp } from '../../dev/phone';
 import { PROJECT_ID } from '../../dev/stack/ports';
 import { signIn } from '../../src/services/api/auth';
 import { signOut } from '../../src/store/session';
@@ -61,6 +61,7 @@ export async function launchApp({ url = null, isConnected = true } = {}) {
   await cleanupAsync();
   setConnected(isConnected);
   Linking.getInitialURL.mockResolvedValue(url);
+  const DebugApp = createDebugApp();
   render(<DebugApp />);
 }
 

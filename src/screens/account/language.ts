@@ -32,6 +32,7 @@ export function useLanguageInStep(me: User | null): void {
   }, [id, chosen]);
 
   useEffect(() => {
-    if (language && !choiceIsQueued()) usePreferences.setState({ language });
+    if (!language || language === usePreferences.getState().language) return;
+    if (!choiceIsQueued()) usePreferences.setState({ language });
   }, [language]);
 }

@@ -1,0 +1,24 @@
+import { speak } from '../i18n';
+import { usePreferences } from './preferences';
+import { openAccount, useSession } from './session';
+
+/** Loads everything that the first frame needs from the device's storage. */
+export async function loadStoredState(): Promise<void> {
+  await Promise.all([loadSession(), loadPreferences()]);
+}
+
+async function loadSession() {
+  await useSession.persist.rehydrate();
+  const { accountId } = useSession.getState();
+  if (accountId) await openAccount(accountId);
+}
+
+async function loadPreferences() {
+  await usePreferences.persist.rehydrate();
+  applyLanguage();
+  usePreferences.subscribe(applyLanguage);
+}
+
+function applyLanguage() {
+  speak(usePreferences.getState().language);
+}
