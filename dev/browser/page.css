@@ -1,26 +1,28 @@
 @font-face {
   font-family: Inter-Regular;
   font-display: swap;
-  src: url(../../src/assets/fonts/Inter-Regular.ttf);
+  src: local(Inter-Regular), url(../../src/assets/fonts/Inter-Regular.ttf);
 }
 @font-face {
   font-family: Inter-Medium;
   font-display: swap;
-  src: url(../../src/assets/fonts/Inter-Medium.ttf);
+  src: local(Inter-Medium), url(../../src/assets/fonts/Inter-Medium.ttf);
 }
 @font-face {
   font-family: Inter-SemiBold;
   font-display: swap;
-  src: url(../../src/assets/fonts/Inter-SemiBold.ttf);
+  src: local(Inter-SemiBold), url(../../src/assets/fonts/Inter-SemiBold.ttf);
 }
 @font-face {
   font-family: Inter-Bold;
   font-display: swap;
-  src: url(../../src/assets/fonts/Inter-Bold.ttf);
+  src: local(Inter-Bold), url(../../src/assets/fonts/Inter-Bold.ttf);
 }
 @font-face {
   font-family: MaterialDesignIcons;
-  src: url(@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf);
+  src:
+    local(MaterialDesignIcons),
+    url(@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf);
 }
 
 html,
