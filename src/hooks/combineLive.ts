@@ -10,6 +10,8 @@ export function combineLive<Values extends unknown[]>(
     data: values.includes(null) ? null : loadedValues,
     fresh: results.every(({ fresh }) => fresh),
     refusal: results.find(({ refusal }) => refusal)?.refusal ?? null,
-    retry: () => results.forEach(({ refusal, retry }) => refusal && retry()),
+    // The listener of a missing document has ended too, because the rules refuse it.
+    retry: () =>
+      results.forEach(({ data, refusal, retry }) => (refusal || data === null) && retry()),
   };
 }

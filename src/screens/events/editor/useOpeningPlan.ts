@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { BasePlans, EventPlan } from '../../../../domain/actions/events';
 import { getEditablePlan } from '../../../../domain/eventPlan';
 import type { Live } from '../../../hooks/useLive';
@@ -40,6 +40,13 @@ export function useOpeningPlan(eventId: string) {
   useEffect(() => {
     if (opened) noteDraft(eventId, isDraft ? opened.plan : null);
   }, [eventId, opened, isDraft]);
+
+  // The rules end the listener of a draft that has never synced, so it restarts once the draft has.
+  const needsListener = opened !== undefined && data === null && !queued;
+  const restartListener = useEffectEvent(() => records.retry());
+  useEffect(() => {
+    if (needsListener) restartListener();
+  }, [needsListener]);
 
   const opening: Live<OpeningPlan | null> = { ...records, data: openingPlan };
   return { opening, published, serverRecords: fresh && data ? data : undefined };
