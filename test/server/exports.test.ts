@@ -78,6 +78,18 @@ test.each([LARGE_EXPORT_ROW_COUNT, LARGE_EXPORT_ROW_COUNT + 5])(
   },
 );
 
+test('a CSV names an organizer who appears only after the first page', async () => {
+  const { provider, engagementId } = await market.booking('deposit_paid');
+  await market.cloneCharge(engagementId, LARGE_EXPORT_ROW_COUNT);
+  const organizer = await market.join('owner', { name: 'Zoe Lund' });
+  const lastPayment = (await market.db.all('payments').get()).docs.at(-1);
+  await lastPayment.ref.update({ ownerId: organizer.id });
+
+  const rows = rowsOf(await provider.call('exportEarnings', {}));
+
+  expect(rows.filter(row => row.includes('Zoe Lund'))).toHaveLength(1);
+});
+
 test('titles stay text in both files, and a formula is never one', async () => {
   const people = {
     organizer: await market.join('owner', { name: '@SUM(A1)' }),

@@ -1,3 +1,5 @@
+import { range, sumBy } from 'es-toolkit';
+import { Query } from 'firebase-admin/firestore';
 import { newId } from '../../dev/actors';
 import { RATES } from '../../domain/rates';
 import { DAY, MINUTE } from '../../domain/time';
@@ -82,6 +84,30 @@ test('past the largeExport rate, a small export is still allowed', async () => {
   jest.replaceProperty(RATES.largeExport, 'limit', 0);
   const { provider } = await market.booking('deposit_paid');
   expect(await outcomeOf(provider.call('exportEarnings', {}))).toBe('allowed');
+});
+
+describe('a large export', () => {
+  let exportEarnings;
+
+  beforeEach(async () => {
+    const { provider, engagementId } = await market.booking('deposit_paid');
+    await market.cloneCharge(engagementId, 2 * LARGE_EXPORT_ROW_COUNT);
+    exportEarnings = () => outcomeOf(provider.call('exportEarnings', {}));
+    jest.replaceProperty(RATES.largeExport, 'limit', 1);
+  });
+
+  test('reads only the first page when it is past the rate', async () => {
+    await exportEarnings();
+    const querySpy = jest.spyOn(Query.prototype, 'get');
+    await exportEarnings();
+    const snapshots = await Promise.all(querySpy.mock.results.map(({ value }) => value));
+    expect(sumBy(snapshots, ({ size }) => size)).toBe(LARGE_EXPORT_ROW_COUNT);
+  });
+
+  test('does not exceed the rate when several are requested simultaneously', async () => {
+    const outcomes = await Promise.all(range(3).map(exportEarnings));
+    expect(outcomes.sort()).toEqual(['allowed', 'rate_limited', 'rate_limited']);
+  });
 });
 
 test('an event takes 20 needs, and the refusal of 21 names the limit', async () => {

@@ -12,8 +12,12 @@ export class DocumentReader {
     });
   }
 
+  getSnapshot<Doc>(ref: DocumentReference<Doc>) {
+    return this.loader.load(ref) as Promise<DocumentSnapshot<Doc>>;
+  }
+
   async get<Doc>(ref: DocumentReference<Doc>): Promise<Doc | undefined> {
-    return (await this.loader.load(ref)).data() as Doc | undefined;
+    return (await this.getSnapshot(ref)).data();
   }
 
   /** Reads a document that has to exist. */

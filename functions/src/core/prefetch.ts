@@ -102,6 +102,7 @@ const PREFETCHED_REFS: { [Name in ActionName]?: ListRefs<InputOf<Name>> } = {
   createIntent: listEngagementRefs,
   confirmPayment: (db, { paymentId }) => [db.doc('payments', paymentId)],
   exportCalendar: listEngagementRefs,
+  exportEarnings: (db, _, userId) => [getUsageRef(db, userId, 'largeExport')],
 
   setAvatar: (db, _, userId) => [getUsageRef(db, userId, 'upload')],
   uploadPhoto: (db, input, userId) => [

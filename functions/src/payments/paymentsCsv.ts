@@ -28,7 +28,7 @@ export function paymentsCsv(charges: ExportedCharge[], people: Person[], reader:
     [t('payments.figures.paid'), ({ amount, currency }) => plainAmount(amount, currency)],
     [
       t('payments.figures.refunded'),
-      ({ status, amount, currency }) => plainAmount(status === 'refunded' ? amount : 0, currency),
+      ({ refundedAt, amount, currency }) => plainAmount(refundedAt === null ? 0 : amount, currency),
     ],
     [t('payments.files.refundedAt'), ({ refundedAt }) => utc(refundedAt)],
     [t('payments.facts.reference'), ({ providerRef }) => providerRef],
