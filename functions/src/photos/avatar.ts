@@ -1,35 +1,32 @@
 import { createHash } from 'node:crypto';
-import { asyncNoop } from 'es-toolkit';
-import type { Sharp } from 'sharp';
 import type { User } from '../../../domain/model/people';
 import { saveUser } from '../accounts/copies';
-import type { Backend } from '../core/backend';
 import { transact, type Commit } from '../core/commit';
 import type { Handler } from '../core/handlers';
+import { consumePrefetchedRateLimit } from '../core/rates';
 import { enqueue } from '../jobs/enqueue';
-import { develop } from './develop';
+import { develop, openPicture } from './develop';
+import { requireActiveOwner } from './owners';
 import { pictureAt, pictureUrl } from './pictures';
-import { requireActiveOwner, startUpload } from './uploadChecks';
 
 export const setAvatar: Handler<'setAvatar'> = {
-  async twoPhase(commit, { base64 }, backend) {
-    const { user } = commit;
+  async staged(call, { base64 }) {
+    const { backend, user } = call;
     // A repeat arrives at the same address, which nobody can work out without the file itself.
     const url = pictureUrl(createHash('sha256').update(user.id).update(base64).digest('hex'));
-    if (user.avatarUrl === url) return asyncNoop;
-    const original = await startUpload(commit, base64);
-    return () => saveAvatar(backend, user.id, url, original);
+    if (user.avatarUrl === url) return;
+    const original = await openPicture(base64);
+    await consumePrefetchedRateLimit(call, 'upload');
+
+    const jpeg = await develop(original, 'thumbnail');
+    await transact(backend, async commit => {
+      const owner = await commit.find(commit.db.doc('users', user.id));
+      requireActiveOwner(owner);
+      commit.set(pictureAt(commit.db, url), { ownerId: owner.id, jpeg });
+      changeAvatar(commit, owner, url);
+    });
   },
 };
-
-async function saveAvatar(backend: Backend, ownerId: string, url: string, original: Sharp) {
-  const jpeg = await develop(original, 'thumbnail');
-  await transact(backend, async commit => {
-    const owner = await requireActiveOwner(commit, ownerId);
-    commit.set(pictureAt(commit.db, url), { ownerId, jpeg });
-    changeAvatar(commit, owner, url);
-  });
-}
 
 export const removeAvatar: Handler<'removeAvatar'> = async commit =>
   changeAvatar(commit, commit.user, null);

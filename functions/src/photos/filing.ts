@@ -1,15 +1,13 @@
 import type { User } from '../../../domain/model/people';
-import type { Photo } from '../../../domain/model/photos';
+import type { Album, Photo } from '../../../domain/model/photos';
 import { Refused } from '../../../domain/refusals';
 import type { Commit } from '../core/commit';
 import type { Handler } from '../core/handlers';
 import { enqueue } from '../jobs/enqueue';
 import { ownOrMissing, tally } from './owners';
 
-/** Reading the album in the commit keeps a photo out of one that is being deleted. */
-export async function requireAlbum(commit: Commit, owner: User, albumId: string | null) {
-  if (albumId && !ownOrMissing(await commit.get(commit.db.doc('albums', albumId)), owner))
-    throw new Refused('album_gone');
+export function requireAlbum(album: Album | undefined, owner: User): void {
+  if (!ownOrMissing(album, owner)) throw new Refused('album_gone');
 }
 
 export function removePhotos(commit: Commit, ownerId: string, photos: Photo[]): void {
@@ -23,7 +21,8 @@ export function removePhotos(commit: Commit, ownerId: string, photos: Photo[]): 
 export const movePhoto: Handler<'movePhoto'> = async (commit, { photoId, albumId }) => {
   const ref = commit.db.doc('photos', photoId);
   if (ownOrMissing(await commit.find(ref), commit.user)?.albumId === albumId) return;
-  await requireAlbum(commit, commit.user, albumId);
+  // Reading the album in the commit keeps a photo out of one that is being deleted.
+  if (albumId) requireAlbum(await commit.get(commit.db.doc('albums', albumId)), commit.user);
   commit.update(ref, { albumId });
 };
 

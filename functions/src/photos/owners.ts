@@ -1,5 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import type { User } from '../../../domain/model/people';
+import { isActive, type User } from '../../../domain/model/people';
 import { Refused } from '../../../domain/refusals';
 import type { Commit } from '../core/commit';
 
@@ -7,6 +7,11 @@ import type { Commit } from '../core/commit';
 export function ownOrMissing<Doc extends { ownerId: string }>(doc: Doc | undefined, user: User) {
   if (doc && doc.ownerId !== user.id) throw new Refused('not_found');
   return doc;
+}
+
+/** An account may close, or be suspended, while its upload is being decoded. */
+export function requireActiveOwner(owner: User): void {
+  if (!isActive(owner)) throw new Refused(owner.deleted ? 'account_closed' : 'account_suspended');
 }
 
 export function tally(

@@ -1,68 +1,78 @@
 import { randomBytes } from 'node:crypto';
-import { asyncNoop } from 'es-toolkit';
-import type { Sharp } from 'sharp';
+import { FieldValue } from 'firebase-admin/firestore';
 import type { InputOf } from '../../../domain/actions';
 import { PHOTO_LIMITS } from '../../../domain/actions/photos';
-import type { User } from '../../../domain/model/people';
 import { Refused } from '../../../domain/refusals';
-import type { Backend } from '../core/backend';
-import { transact, type Commit } from '../core/commit';
-import type { Handler } from '../core/handlers';
-import { develop } from './develop';
+import type { DocumentReader } from '../core/documentReader';
+import type { Handler, StagedCall } from '../core/handlers';
+import { commitOptimistically, updateIfUnchanged } from '../core/optimisticCommit';
+import { consumePrefetchedRateLimit } from '../core/rates';
+import { develop, openPicture } from './develop';
 import { requireAlbum } from './filing';
-import { ownOrMissing, tally } from './owners';
+import { ownOrMissing, requireActiveOwner } from './owners';
 import { pictureAt, pictureUrl } from './pictures';
-import { requireActiveOwner, startUpload } from './uploadChecks';
+
+type Upload = InputOf<'uploadPhoto'>;
+
+const createPictureUrl = () => pictureUrl(randomBytes(16).toString('hex'));
 
 export const uploadPhoto: Handler<'uploadPhoto'> = {
-  async twoPhase(commit, input, backend) {
-    const { db, user } = commit;
-    if (ownOrMissing(await commit.get(db.doc('photos', input.photoId)), user)) return asyncNoop;
-    const original = await startUpload(commit, input.base64);
-    await requireRoom(commit, user, input.albumId);
-    return () => savePhoto(backend, user.id, input, original);
+  async staged(call, upload) {
+    if (!(await checkDestination(call, call.documents, upload))) return;
+    const original = await openPicture(upload.base64);
+    await consumePrefetchedRateLimit(call, 'upload');
+
+    const [full, thumbnail] = await Promise.all([
+      develop(original, 'full'),
+      develop(original, 'thumbnail'),
+    ]);
+    await savePhoto(call, upload, full, thumbnail);
   },
 };
 
-async function savePhoto(
-  backend: Backend,
-  ownerId: string,
-  { photoId, albumId }: InputOf<'uploadPhoto'>,
-  original: Sharp,
+/**
+ * Refuses unless the caller's account and the album can take `upload`, and returns their snapshots.
+ * Returns null if the photo is already stored.
+ */
+async function checkDestination(
+  { backend: { db }, user }: StagedCall,
+  documents: DocumentReader,
+  { photoId, albumId }: Upload,
 ) {
-  const ref = backend.db.doc('photos', photoId);
-  const [full, thumbnail] = await Promise.all([
-    develop(original, 'full'),
-    develop(original, 'thumbnail'),
+  const [storedPhoto, ownerSnapshot, albumSnapshot] = await Promise.all([
+    documents.get(db.doc('photos', photoId)),
+    documents.getSnapshot(db.doc('users', user.id)),
+    albumId ? documents.getSnapshot(db.doc('albums', albumId)) : null,
   ]);
-  await transact(backend, async commit => {
-    if (albumId) commit.prefetch(commit.db.doc('albums', albumId));
-    const [owner, storedPhoto] = await Promise.all([
-      requireActiveOwner(commit, ownerId),
-      commit.get(ref),
-    ]);
-    if (ownOrMissing(storedPhoto, owner)) return;
-    await requireRoom(commit, owner, albumId);
-    commit.set(ref, {
-      id: photoId,
-      ownerId,
-      albumId,
-      url: store(commit, owner, full),
-      thumbnailUrl: store(commit, owner, thumbnail),
-      createdAt: commit.now,
-    });
-    tally(commit, ownerId, 'photoCount', 1);
-  });
-}
-
-function requireRoom(commit: Commit, owner: User, albumId: string | null) {
+  const owner = ownerSnapshot.data()!;
+  requireActiveOwner(owner);
+  if (ownOrMissing(storedPhoto, owner)) return null;
   const limit = PHOTO_LIMITS.photos;
   if (owner.photoCount >= limit) throw new Refused('too_many_photos', { values: { limit } });
-  return requireAlbum(commit, owner, albumId);
+  if (albumSnapshot) requireAlbum(albumSnapshot.data(), owner);
+  return { ownerSnapshot, albumSnapshot };
 }
 
-function store(commit: Commit, owner: User, jpeg: Buffer): string {
-  const url = pictureUrl(randomBytes(16).toString('hex'));
-  commit.set(pictureAt(commit.db, url), { ownerId: owner.id, jpeg });
-  return url;
+function savePhoto(call: StagedCall, upload: Upload, full: Buffer, thumbnail: Buffer) {
+  const { db, clock } = call.backend;
+  const ownerId = call.user.id;
+  const photo = {
+    id: upload.photoId,
+    ownerId,
+    albumId: upload.albumId,
+    url: createPictureUrl(),
+    thumbnailUrl: createPictureUrl(),
+    createdAt: clock(),
+  };
+  return commitOptimistically(call, async (documents, writer) => {
+    const destination = await checkDestination(call, documents, upload);
+    if (!destination) return;
+    const { ownerSnapshot, albumSnapshot } = destination;
+    writer.create(db.doc('photos', photo.id), photo);
+    writer.create(pictureAt(db, photo.url), { ownerId, jpeg: full });
+    writer.create(pictureAt(db, photo.thumbnailUrl), { ownerId, jpeg: thumbnail });
+    updateIfUnchanged(writer, ownerSnapshot, { photoCount: FieldValue.increment(1) });
+    // This changes no value. Its precondition keeps the photo out of an album that was deleted.
+    if (albumSnapshot) updateIfUnchanged(writer, albumSnapshot, { ownerId });
+  });
 }
