@@ -35,7 +35,11 @@ exports.createPhoneProject = platform => ({
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   testMatch: ['<rootDir>/test/phone/*.test.tsx'],
   globalSetup: '<rootDir>/test/phone/createFixtures.ts',
-  setupFiles: ['<rootDir>/test/phone/hermes.js', '<rootDir>/test/phone/nativeModules.js'],
+  setupFiles: [
+    '<rootDir>/test/phone/hermes.js',
+    '<rootDir>/test/phone/nativeModules.js',
+    '<rootDir>/test/phone/unrefTimers.js',
+  ],
   setupFilesAfterEnv: [
     '@testing-library/react-native/dont-cleanup-after-each',
     '<rootDir>/test/phone/failOnConsoleError.js',
