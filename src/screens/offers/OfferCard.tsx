@@ -5,6 +5,7 @@ import { Fact } from '../../components/Fact';
 import { Row } from '../../components/Layout';
 import { PersonLink } from '../../components/PersonLink';
 import { PhoneVerifiedMark } from '../../components/PhoneVerifiedMark';
+import { Price } from '../../components/Price';
 import { Rating } from '../../components/Rating';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
@@ -32,7 +33,7 @@ export const OfferCard = memo(function OfferCard({ compared, onCompare, ...offer
         {bid.provider.phoneVerified && <PhoneVerifiedMark />}
       </PersonLink>
       <Row spread wrap>
-        <Text size="display">{format.money(bid.price, bid.currency)}</Text>
+        <Price amount={bid.price} currency={bid.currency} />
         {open && need.bidCount > 1 && (
           <Tick ticked={compared} onPress={() => onCompare(bid.id)}>
             <Text size="small" weight="medium">

@@ -9,6 +9,7 @@ import { Card } from '../../components/Card';
 import { Fact, Figure } from '../../components/Fact';
 import { Column, Divider } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
+import { Price } from '../../components/Price';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
@@ -83,9 +84,7 @@ function AmountDue({ engagement: { price, depositAmount, currency }, due }: Prop
         <Text role="heading" aria-level={2} size="small" weight="medium" colour="quiet">
           {t(`payments.pay.due.${due.kind}`)}
         </Text>
-        <Text size="display" centred>
-          {format.money(due.amount, currency)}
-        </Text>
+        <Price amount={due.amount} currency={currency} centred />
       </Column>
       <Divider />
       <Figure label={t('payments.facts.price')} value={format.money(price, currency)} />

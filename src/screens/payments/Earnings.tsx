@@ -8,6 +8,7 @@ import { Figure } from '../../components/Fact';
 import { Column } from '../../components/Layout';
 import { Caption } from '../../components/Menu';
 import { PagedList } from '../../components/PagedList';
+import { Price } from '../../components/Price';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
@@ -77,7 +78,7 @@ function Totals({ totals }: EarningTotals) {
           <Text role="heading" aria-level={2} size="small" weight="medium" colour="quiet">
             {t('payments.earnings.earned', { currency })}
           </Text>
-          <Text size="display">{format.money(paid - refunded, currency)}</Text>
+          <Price amount={paid - refunded} currency={currency} />
         </Column>
         {refunded > 0 && (
           <Column>

@@ -7,6 +7,7 @@ import { Figure } from '../../components/Fact';
 import { IconDisc } from '../../components/Icon';
 import { Column, Divider } from '../../components/Layout';
 import { Pennants } from '../../components/Pennants';
+import { Price } from '../../components/Price';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
@@ -46,9 +47,7 @@ export function PaymentDone({ engagement, viewBooking, onPayNext }: Props) {
           <Text role="heading" aria-level={2} size="lead" centred>
             {t(`payments.pay.done.${balancePaid ? 'balance' : 'deposit'}`)}
           </Text>
-          <Text size="display" centred>
-            {format.money(settledOn(engagement), currency)}
-          </Text>
+          <Price amount={settledOn(engagement)} currency={currency} centred />
           <Text size="small" colour="quiet" centred>
             {t(`payments.pay.next.${nextStep}`)}
           </Text>

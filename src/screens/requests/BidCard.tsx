@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Fact } from '../../components/Fact';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { StatusPill } from '../../components/Pill';
+import { Price } from '../../components/Price';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { PriceHistory } from './PriceHistory';
@@ -28,7 +29,7 @@ export function BidCard({ request, bid }: { request: Match; bid: Bid }) {
   const available = { startAt: bid.availableFrom, endAt: bid.availableTo };
   return (
     <Card title={t('requests.bid.title')} aside={<StatusPill status={status} />}>
-      <Text size="display">{format.money(bid.price, bid.currency)}</Text>
+      <Price amount={bid.price} currency={bid.currency} />
       <Fact icon="calendar-star">{request.event.title}</Fact>
       <Fact icon="clock-outline">{format.span(available, request.event.place.timeZone)}</Fact>
       {bid.status === 'pending' && (
