@@ -7,7 +7,6 @@ import { Fact } from '../../components/Fact';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { StatusPill } from '../../components/Pill';
 import { Price } from '../../components/Price';
-import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { PriceHistory } from './PriceHistory';
 import { CoverMark, PriceMark } from './RequestFacts';
