@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { browserLocalPersistence } from 'firebase/auth';
 import { terminate } from 'firebase/firestore';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createApp } from '../../src/App';
 import { signIn } from '../../src/services/api/auth';
 import { createEmulatorConnection } from '../app/emulatorConnection';
@@ -32,4 +33,9 @@ addEventListener('pagehide', ({ persisted }) => {
 parent.postMessage('loaded');
 
 const App = createApp(localServices(connection, browserDevice, isDenied));
-export const element = <App />;
+// A phone knows its safe area at launch. Without one, the app would wait for a measurement.
+export const element = (
+  <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+    <App />
+  </SafeAreaInsetsContext>
+);
