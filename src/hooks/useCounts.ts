@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { fetched, type ListSource } from '../services/api/sources';
-import { useLive, type Live } from './useLive';
+import { useLive } from './useLive';
+import type { Paged } from './usePaged';
 
 /**
  * The sizes of several lists, for counted chips. Firestore has no live count, so they are counted
- * again when the screen comes back into view and when the ids or statuses in `shown` change.
+ * again when the screen comes back into view and when the ids or statuses in `shown` change, other
+ * than by loading a further page.
  */
 export function useCounts<Name extends string>(
   lists: Record<Name, ListSource<unknown>>,
-  shown: Live<{ id: string; status?: string }[]>,
+  shown: Paged<{ id: string; status?: string }>,
 ): Partial<Record<Name, number>> {
   const entries = Object.entries<ListSource<unknown>>(lists);
   const countAll = () =>
@@ -22,14 +24,17 @@ export function useCounts<Name extends string>(
   const rowsKey = shown.fresh
     ? shown.data?.map(({ id, status }) => [id, status]).join()
     : undefined;
-  const hasLoaded = useRef(false);
+  const { hasMore } = shown;
+  const lastLoaded = useRef<{ rowsKey: string; hasMore: boolean }>(undefined);
   useEffect(() => {
     if (rowsKey === undefined) return undefined;
-    if (hasLoaded.current && navigation.isFocused()) retry();
-    hasLoaded.current = true;
+    const previous = lastLoaded.current;
+    const isFurtherPage = previous?.hasMore && rowsKey.startsWith(`${previous.rowsKey},`);
+    if (previous && !isFurtherPage && navigation.isFocused()) retry();
+    lastLoaded.current = { rowsKey, hasMore };
     // `useIsFocused` would render the whole list again while the next screen opens.
     return navigation.addListener('focus', retry);
-  }, [navigation, rowsKey, retry]);
+  }, [navigation, rowsKey, hasMore, retry]);
 
   return Object.fromEntries(data ?? []);
 }

@@ -32,7 +32,11 @@ export function useRequests() {
   const stored = usePaged(lists[filter]);
   // A mark moves its row at once, and the server's counts only when the mark has arrived.
   const marking = useParcels('mark').some(({ input }) => input.collection === 'matches');
-  const counts = useCounts(lists, { ...stored, fresh: stored.fresh && !marking });
+  const counts = useCounts(lists, {
+    ...stored,
+    data: stored.data?.map(({ id, seen }) => ({ id, status: seen ? 'seen' : 'new' })),
+    fresh: stored.fresh && !marking,
+  });
   const marked = useMarked('matches', stored.data);
   const data = useMemo(
     () => marked?.filter(({ dismissed }) => dismissed === (filter === 'dismissed')),

@@ -1,7 +1,7 @@
 import { mapValues, sumBy, uniqBy } from 'es-toolkit';
 import fc from 'fast-check';
-import { act, createElement } from 'react';
-import { create } from 'react-test-renderer';
+import { act } from 'react';
+import { renderHook } from '../../../test/support/renderHook';
 import { useLive } from '../../hooks/useLive';
 import { sortTasks } from './sortTasks';
 import { useTasks } from './useTasks';
@@ -30,11 +30,6 @@ jest.mock('./tasks', () => ({
   createOffersTask: row => row,
 }));
 
-Object.assign(globalThis, {
-  IS_REACT_ACT_ENVIRONMENT: true,
-  IS_REACT_NATIVE_TEST_ENVIRONMENT: true,
-});
-
 /** Renders `useTasks` on `lists`. `results` holds what `useLive` returns, by `name:rowCount`. */
 function renderTasks(lists, results = {}) {
   const pendingSources = new Map();
@@ -44,18 +39,15 @@ function renderTasks(lists, results = {}) {
     if (!results[key]) pendingSources.set(key, source);
     return results[key] ?? {};
   });
-  const onRender = jest.fn();
-  const Probe = () => onRender(useTasks());
-  let renderer;
-  act(() => void (renderer = create(createElement(Probe))));
+  const { getResult, rerender } = renderHook(useTasks);
 
   return {
-    getResult: () => onRender.mock.lastCall[0],
+    getResult,
     getReadCount: () => sumBy(Object.values(results), ({ data }) => Math.max(1, data.length)),
     answerQueries() {
       for (const [key, { name, rowCount }] of pendingSources) {
         results[key] ??= { data: (lists[name] ?? []).slice(0, rowCount) };
-        act(() => renderer.update(createElement(Probe)));
+        rerender();
       }
     },
   };
