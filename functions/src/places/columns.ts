@@ -7,6 +7,8 @@ import path from 'node:path';
 export interface Texts {
   length: number;
   at(index: number): string;
+  /** Compares the text at `index` with `other` by UTF-8 bytes: negative if it sorts first. */
+  compare(index: number, other: Uint8Array): number;
 }
 
 export class Columns {
@@ -25,9 +27,20 @@ export class Columns {
   readTexts(name: string): Texts {
     const bytes = Buffer.from(this.read(name));
     const ends = new Uint32Array(this.read(`${name}.ends`));
+    const getStart = (index: number) => (index === 0 ? 0 : ends[index - 1]!);
     return {
       length: ends.length,
-      at: index => bytes.toString('utf8', index === 0 ? 0 : ends[index - 1], ends[index]),
+      at: index => bytes.toString('utf8', getStart(index), ends[index]),
+      // On texts this short, a loop is faster than a native call to `bytes.compare`.
+      compare(index, other) {
+        const start = getStart(index);
+        const length = ends[index]! - start;
+        for (let offset = 0; offset < length && offset < other.length; offset++) {
+          const difference = bytes[start + offset]! - other[offset]!;
+          if (difference !== 0) return difference;
+        }
+        return length - other.length;
+      },
     };
   }
 

@@ -16,9 +16,9 @@ type Visit = (owner: number, kind: NameKind, fit: Fit) => void;
 
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const SHORTEST_WITH_TYPO = 4;
-const LAST_CHARACTER = '\uffff';
+const LAST_CHARACTER = '\u{10ffff}';
 
-/** Names in sorted order, each pointing at the town or area that bears it. */
+/** Names sorted by their UTF-8 bytes, each pointing at the town or area that bears it. */
 export class NameTable {
   private readonly keys: Texts;
   private readonly owners: Uint32Array;
@@ -32,8 +32,10 @@ export class NameTable {
 
   static write(columns: Columns, table: string, namesByOwner: Name[][]): void {
     const rows = namesByOwner
-      .flatMap((names, owner) => names.map(({ key, kind }) => ({ key, kind, owner })))
-      .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
+      .flatMap((names, owner) =>
+        names.map(({ key, kind }) => ({ key, kind, owner, bytes: Buffer.from(key) })),
+      )
+      .sort((a, b) => Buffer.compare(a.bytes, b.bytes));
     const keys = rows.map(({ key }) => key);
     const owners = Uint32Array.from(rows, ({ owner }) => owner);
     const kinds = Uint8Array.from(rows, ({ kind }) => kind);
@@ -77,9 +79,10 @@ export class NameTable {
 
   /** The first row whose key does not sort before `key`. */
   private firstFrom(key: string, low = 0, high = this.keys.length): number {
+    const keyBytes = Buffer.from(key);
     while (low < high) {
       const middle = (low + high) >>> 1;
-      if (this.keys.at(middle) < key) low = middle + 1;
+      if (this.keys.compare(middle, keyBytes) < 0) low = middle + 1;
       else high = middle;
     }
     return low;
