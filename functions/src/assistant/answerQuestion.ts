@@ -1,8 +1,7 @@
 import type { AssistantReply } from '../../../domain/model/assistant';
 import type { Language } from '../../../domain/model/people';
 import type { Role } from '../../../domain/roles';
-import type { ParsedQuestion } from './guidance/parseQuestion';
-import { rankTopics } from './guidance/rankTopics';
+import type { RankedQuestion } from './guidance/rankTopics';
 import { TOPICS } from './guidance/topics';
 import type { Topic } from './guidance/topics/topic';
 import { REPLY_TEXTS } from './replyTexts';
@@ -33,14 +32,13 @@ function getAudienceKey({ roles }: Topic) {
 }
 
 export function answerQuestion(
-  question: ParsedQuestion,
+  question: RankedQuestion,
   role: Role,
   language: Language,
 ): AssistantReply {
   const texts = REPLY_TEXTS[language];
-  const ranked = rankTopics(question);
-  const [bestOverall] = ranked;
-  const [best, ...others] = ranked.filter(({ topic }) => topic.roles.includes(role));
+  const [bestOverall] = question.rankedTopics;
+  const [best, ...others] = question.rankedTopics.filter(({ topic }) => topic.roles.includes(role));
   const suggestions = getMainQuestions(role, language);
 
   if (!bestOverall || (!best && bestOverall.score < MIN_OTHER_ROLE_SCORE)) {

@@ -3,12 +3,15 @@ import { ACTIONS } from '../../../domain/actions';
 import { LANGUAGES } from '../../../domain/model/people';
 import { en } from '../../../src/i18n/locales/en';
 import { es } from '../../../src/i18n/locales/es';
-import { createReply } from './createReply';
+import { analyzeMessage, createReply } from './createReply';
 import { TOPICS } from './guidance/topics';
 import { REPLY_TEXTS } from './replyTexts';
 
-const sendMessage = (message, options = {}) =>
-  createReply({ message, role: 'owner', language: 'en', currency: 'USD', draft: null, ...options });
+function sendMessage(message, { language = 'en', ...options } = {}) {
+  const defaults = { role: 'owner', currency: 'USD', draft: null };
+  const question = analyzeMessage(message, language);
+  return createReply({ ...defaults, ...options, message, language, question });
+}
 
 function getTopicId(message, role, language = 'en') {
   const { text } = sendMessage(message, { role, language });

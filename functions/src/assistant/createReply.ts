@@ -7,27 +7,36 @@ import { answerQuestion, getMainQuestions } from './answerQuestion';
 import { createDraft, reviseDraft } from './drafting/drafts';
 import { parseDescription, type ParsedDescription } from './drafting/parseDescription';
 import { parseQuestion } from './guidance/parseQuestion';
+import { rankTopics, type RankedQuestion } from './guidance/rankTopics';
 import { isDraftRequest } from './intent';
 import { REPLY_TEXTS } from './replyTexts';
 
 interface ReplyRequest extends InputOf<'askAssistant'> {
+  /** The result of `analyzeMessage` for `message`. */
+  question: RankedQuestion;
   role: Role;
   /** The currency of an amount that names none. */
   currency: string;
 }
 
-/** Answers `message` in `language`, whichever supported language it is written in. */
+/** The part of a reply that needs no account. `message` may be in any supported language. */
+export function analyzeMessage(message: string, preferredLanguage: Language): RankedQuestion {
+  const question = minBy(
+    uniq([preferredLanguage, ...LANGUAGES]).map(language => parseQuestion(message, language)),
+    ({ unknownWordCount, correctionCount }) => 2 * unknownWordCount + correctionCount,
+  )!;
+  return { ...question, rankedTopics: rankTopics(question) };
+}
+
+/** Answers `message` in `language`. */
 export function createReply({
   message,
   language,
   draft,
+  question,
   role,
   currency,
 }: ReplyRequest): AssistantReply {
-  const question = minBy(
-    uniq([language, ...LANGUAGES]).map(candidate => parseQuestion(message, candidate)),
-    ({ unknownWordCount, correctionCount }) => 2 * unknownWordCount + correctionCount,
-  )!;
   const description = parseDescription(message, draft?.currency ?? currency);
 
   if (!isDraftRequest({ message, question, description, role, hasDraft: draft !== null }))

@@ -1,7 +1,7 @@
 import { isOrganizer, type Role } from '../../../domain/roles';
 import type { ParsedDescription } from './drafting/parseDescription';
-import type { Concept, ParsedQuestion } from './guidance/parseQuestion';
-import { rankTopics } from './guidance/rankTopics';
+import type { Concept } from './guidance/parseQuestion';
+import type { RankedQuestion } from './guidance/rankTopics';
 import { matchAny, normalizeText } from './text';
 
 const HOW_TO_CUE = new RegExp(
@@ -66,7 +66,7 @@ const FEATURE_CONCEPTS: Concept[] = [
 
 interface Message {
   message: string;
-  question: ParsedQuestion;
+  question: RankedQuestion;
   description: ParsedDescription;
   role: Role;
   hasDraft: boolean;
@@ -96,5 +96,5 @@ export function isDraftRequest({
   if (isHowTo || !isOrganizer(role)) return false;
   if (hasDraft && serviceCount + figureCount > 0) return true;
   if (detailCount > 1 && !text.endsWith('?')) return true;
-  return !rankTopics(question).some(({ topic }) => topic.roles.includes(role));
+  return !question.rankedTopics.some(({ topic }) => topic.roles.includes(role));
 }

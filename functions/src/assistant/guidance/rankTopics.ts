@@ -5,6 +5,15 @@ import { searchTopics } from './searchTopics';
 import { TOPICS } from './topics';
 import type { Topic } from './topics/topic';
 
+interface RankedTopic {
+  topic: Topic;
+  score: number;
+}
+
+export interface RankedQuestion extends ParsedQuestion {
+  rankedTopics: RankedTopic[];
+}
+
 const TOPIC_PATTERNS = TOPICS.map(topic => ({
   topic,
   patterns: splitTerms(topic.patterns).map(pattern => pattern.split(' ') as Concept[]),
@@ -32,7 +41,7 @@ const MIN_MATCHED_STEMS = 2;
 const MIN_STEM_COVERAGE = 0.66;
 
 /** Returns the topics that match `question`, in descending order of score. */
-export function rankTopics(question: ParsedQuestion): { topic: Topic; score: number }[] {
+export function rankTopics(question: ParsedQuestion): RankedTopic[] {
   const { concepts, contentStems, unknownWordCount } = question;
   const textMatches = searchTopics(question);
   const specificConceptCount = [...concepts].filter(
