@@ -42,6 +42,7 @@ test(
         'problem ended',
       ]),
     );
+    expect(statistics.occurrences['edit conflict']).toBeGreaterThan(0);
   },
   10 * MINUTE,
 );

@@ -34,6 +34,25 @@ const cancelEngagement = ({ provider, engagementId }) => [
 const listField = (collectionId, field) => state =>
   state.list(collectionId).map(data => data[field]);
 
+/** Two phones each send `action` with a change to the version that `createAction` stored. */
+const createSaveRace = (createAction, action) => ({
+  async arrangeCalls(market) {
+    const organizer = await market.join('owner');
+    const basePlan = market.plan({ title: 'Ball', guestCount: 80 });
+    await organizer.call(createAction, { eventId: 'event', plan: basePlan, basePlans: [] });
+    return [{ title: 'Gala' }, { guestCount: 120 }].map(changes => [
+      organizer,
+      action,
+      { eventId: 'event', plan: { ...basePlan, ...changes }, basePlans: [basePlan] },
+    ]);
+  },
+  observeState: state => pick(state.get('events', 'event'), ['title', 'guestCount']),
+  validResults: [
+    ['allowed', 'edit_conflict', { title: 'Gala', guestCount: 80 }],
+    ['edit_conflict', 'allowed', { title: 'Ball', guestCount: 120 }],
+  ],
+});
+
 /**
  * Pairs of conflicting calls. `arrangeCalls` returns the two as `[caller, action, input]`. Each row
  * of `validResults` is one serial order: the outcome of each call, then what `observeState` returns.
@@ -143,6 +162,10 @@ export const RACES = {
       ['provider_gone', 'allowed', []],
     ],
   },
+
+  'edit against edit': createSaveRace('publishEvent', 'editEvent'),
+
+  'draft save against draft save': createSaveRace('saveDraft', 'saveDraft'),
 
   'pay against pay': {
     async arrangeCalls(market) {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { Actor } from '../../dev/actors';
 import { Refused } from '../../domain/refusals';
 import { assertEqual, assertSameState } from './invariants/assertions';
+import { findEditablePlan } from './selectors';
 
 /** Refusals that depend on the caller's account and not on the action's target. */
 const ACCOUNT_REFUSALS = {
@@ -26,6 +27,16 @@ async function callAction({ market, trace }, { userId, action, input, requestId 
   }
 }
 
+/** A stale view is no conflict unless the event's plan has changed since. */
+function checkEditConflict(simulation, { action, input: { eventId }, view }) {
+  assert.notDeepEqual(
+    findEditablePlan(simulation.state, eventId),
+    findEditablePlan(view, eventId),
+    `${action} was refused with edit_conflict, but the plan of ${eventId} has not changed`,
+  );
+  simulation.statistics.countOccurrence('edit conflict');
+}
+
 /** Sends a request for the first time. `request.refusals` is null if any refusal is legitimate. */
 export async function sendRequest(simulation, request) {
   const { action, userId, refusals } = request;
@@ -39,6 +50,7 @@ export async function sendRequest(simulation, request) {
   const isExpected =
     !refusals || refusals.includes(refusal) || isAccountRefusal(before, userId, refusal);
   assert(isExpected, `The model allows ${action}, but the server refused it with ${refusal}`);
+  if (refusal === 'edit_conflict') checkEditConflict(simulation, request);
   // A payment is recorded before the gateway is called, and stays pending until it is reconciled.
   if (action !== 'createIntent' || refusal !== 'gateway_unreachable')
     assertSameState(after, before, `A refused ${action} wrote`);

@@ -12,6 +12,7 @@ const START_TIME = Date.UTC(2031, 0, 6, 9);
 const MAX_VIEW_AGE = 12;
 const PROBABILITIES = {
   staleView: 0.15,
+  secondDevice: 0.3,
   otherCaller: 0.03,
   immediateRepeat: 0.1,
   lateRepeat: 0.05,
@@ -116,7 +117,12 @@ export class Simulation {
   private async runCommand(name, view) {
     const command = COMMANDS[name];
     const target = this.random.choose(command.listTargets(view, this.now));
-    if (command.createRequest) return this.runRequest(this.createRequest(name, target, view));
+    if (command.createRequest) {
+      await this.runRequest(this.createRequest(name, target, view));
+      if (command.hasSecondDevice && this.random.drawBoolean(PROBABILITIES.secondDevice))
+        await this.runRequest(this.createRequest(name, target, view));
+      return;
+    }
     this.recordOccurrence(name, target);
     // An operator who acts on a stale view can be refused like anyone else.
     const outcome = await getOutcome(command.run(target, this));

@@ -24,7 +24,7 @@ const DEEP_STATES = {
 export class Statistics {
   /** `{ accepted, refused, repeated }` by action. */
   actions = {};
-  /** Counts of everything else: jobs, faults, clock jumps and operator commands. */
+  /** Counts of everything else: jobs, faults, clock jumps, edit conflicts and operator commands. */
   occurrences = {};
   deepStates = {};
 

@@ -1,7 +1,6 @@
-import { pick } from 'es-toolkit';
 import { placeAt } from '../../../domain/geo';
 import { DAY, HOUR, LIVE } from '../constants';
-import { listMembers, listOngoingEvents } from '../selectors';
+import { findEditablePlan, listMembers, listOngoingEvents, toPlannedNeed } from '../selectors';
 
 const MAX_ONGOING_EVENTS = 3;
 const CATEGORIES = ['catering', 'catering', 'venue', 'venue', 'planning'];
@@ -29,7 +28,7 @@ const generateNeed = ({ choose, createId }) => ({
 });
 
 function createPlanRequest({ ownerId, id }, context) {
-  const { market, choose, createId } = context;
+  const { view, market, choose, createId } = context;
   const plan = market.plan({
     ...generateTimes(context),
     title: createId('Title'),
@@ -37,7 +36,8 @@ function createPlanRequest({ ownerId, id }, context) {
     visibility: choose(['private', 'public']),
     needs: Array.from({ length: choose([1, 2, 3]) }, () => generateNeed(context)),
   });
-  return [ownerId, { eventId: id ?? createId('event'), plan }];
+  const basePlans = id ? [findEditablePlan(view, id)] : [];
+  return [ownerId, { eventId: id ?? createId('event'), plan, basePlans }];
 }
 
 /** Every draft, and a new event for every organizer. */
@@ -47,11 +47,8 @@ const listUnpublishedEvents = state => [
 ];
 
 function createEditRequest(event, context) {
-  const { view, market, choose, createId } = context;
-  const needs = view.list('needs', { eventId: event.id }).map(need => ({
-    ...pick(need, ['category', 'note', 'budgetCap']),
-    key: need.id.split('-')[1],
-  }));
+  const { view, choose, createId } = context;
+  const needs = view.list('needs', { eventId: event.id }).map(toPlannedNeed);
   const need = choose(needs);
   const otherNeeds = needs.filter(other => other !== need);
   const { removedKeys = [], ...changes } = choose([
@@ -65,12 +62,18 @@ function createEditRequest(event, context) {
     { needs: [...otherNeeds, { ...need, budgetCap: choose([null, 100_00]) }] },
     { needs: otherNeeds, removedKeys: [need.key] },
   ]);
-  const plan = { ...pick(event, Object.keys(market.plan())), needs, ...changes };
-  return [event.ownerId, { eventId: event.id, plan, removedKeys }];
+  const basePlan = findEditablePlan(view, event.id);
+  const plan = { ...basePlan, needs, ...changes };
+  return [event.ownerId, { eventId: event.id, plan, removedKeys, basePlans: [basePlan] }];
 }
 
 export const EVENT_COMMANDS = {
-  saveDraft: { weight: 2, listTargets: listUnpublishedEvents, createRequest: createPlanRequest },
+  saveDraft: {
+    weight: 2,
+    listTargets: listUnpublishedEvents,
+    createRequest: createPlanRequest,
+    hasSecondDevice: true,
+  },
   publishEvent: {
     weight: 12,
     listTargets: state =>
@@ -86,6 +89,7 @@ export const EVENT_COMMANDS = {
     weight: 10,
     listTargets: listOngoingEvents,
     createRequest: createEditRequest,
+    hasSecondDevice: true,
     refusals: ['currency_locked', 'category_locked', 'need_filled', 'needs_required'],
   },
   closeNeed: {

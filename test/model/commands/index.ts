@@ -13,6 +13,7 @@ import { PHOTO_COMMANDS } from './photos';
  * - `createRequest(target, context)` returns `[userId, input]` for the action named by `action`,
  *   or by the command's own name. A command that is not an action has `run` instead.
  * - `refusals` lists the only codes with which the server may refuse an up-to-date caller.
+ * - `hasSecondDevice` sometimes adds a second request for the same target, from the same view.
  */
 export const COMMANDS = {
   ...ACCOUNT_COMMANDS,

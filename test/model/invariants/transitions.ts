@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
-import { pick, uniqBy } from 'es-toolkit';
+import { isEqual, pick, uniqBy } from 'es-toolkit';
 import { UNDELIVERED } from '../constants';
+import { findEditablePlan } from '../selectors';
 import { assertEqual, assertFields } from './assertions';
 
 const listSlotHolders = state =>
@@ -64,6 +65,14 @@ export const TRANSITION_INVARIANTS = {
         `draft ${eventId}`,
       );
     }
+  },
+
+  'a save replaces only the version of the event that its sender saw'(before, after, request) {
+    if (!request?.input.plan) return;
+    const { eventId } = request.input;
+    const previousPlan = findEditablePlan(before, eventId);
+    if (previousPlan && !isEqual(findEditablePlan(after, eventId), previousPlan))
+      assertEqual(previousPlan, findEditablePlan(request.view, eventId), `plan of ${eventId}`);
   },
 
   "no acceptance or reconfirmation exceeds the provider's capacity"(before, after) {
