@@ -39,11 +39,7 @@ export async function develop(original: Sharp, size: keyof typeof SIZES): Promis
     .resize({ ...SIZES[size], withoutEnlargement: true })
     .flatten({ background: 'white' });
   for (const quality of QUALITIES) {
-    // Optimized Huffman tables take a third of the time, and save only 2 to 5% of a photo's bytes.
-    const jpeg = await resized
-      .jpeg({ quality, optimizeCoding: false })
-      .toBuffer()
-      .catch(refuseAsUnreadable);
+    const jpeg = await resized.jpeg({ quality }).toBuffer().catch(refuseAsUnreadable);
     if (jpeg.length <= BYTES_MAX) return jpeg;
   }
   return refuseAsUnreadable();
