@@ -23,10 +23,7 @@ export const EQUALITY_ONLY_QUERIES = {
     ['open', 'providerId'],
     ['ownerId', 'providerId'],
   ],
-  payments: [
-    ['eventId', 'status'],
-    ['providerId', 'status'],
-  ],
+  payments: [['eventId', 'status']],
   reviews: [
     ['engagementId', 'fromId'],
     ['engagementId', 'revealed', 'toId'],

@@ -10,7 +10,7 @@ import type { Handler, StagedCall } from '../core/handlers';
 import { consumePrefetchedRateLimit } from '../core/rates';
 import { readerOf } from '../mail/reader';
 
-export const LARGE_EXPORT_ROW_COUNT = 100;
+export const LARGE_EXPORT_ROW_COUNT = 500;
 const PERSON_FIELDS: (keyof Person)[] = ['id', 'displayName', 'avatarUrl', 'deleted'];
 /** Decoding fields takes most of a large export's time, so it reads only those that it prints. */
 const CHARGE_FIELDS = [
