@@ -81,7 +81,7 @@ const plannedEvent = v.strictObject({ eventId: id, plan, basePlans: v.optional(b
 
 export const eventActions = {
   saveDraft: action({ roles, input: plannedEvent }),
-  deleteDraft: action({ roles, input: v.strictObject({ eventId: id }) }),
+  deleteDraft: action({ roles, input: v.omit(plannedEvent, ['plan']) }),
   publishEvent: action({ roles, rate: 'publish', input: plannedEvent }),
   /** A need that the plan leaves out stays, since the form may never have seen it. */
   editEvent: action({

@@ -52,7 +52,10 @@ const PREFETCHED_REFS: { [Name in ActionName]?: ListRefs<InputOf<Name>> } = {
       ...(isNew ? [getUsageRef(db, userId, 'newDraft')] : needRefs),
     ];
   },
-  deleteDraft: listEventRefs,
+  deleteDraft: (db, { eventId, basePlans }) => [
+    db.doc('events', eventId),
+    ...(basePlans?.at(-1)?.needs ?? []).map(({ key }) => db.need(needIdOf(eventId, key))),
+  ],
   publishEvent: listEventRefs,
   editEvent: listEventRefs,
   closeNeed: (db, { needId }) => [db.doc('events', eventIdOf(needId)), db.need(needId)],

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import type { InputOf } from '../../../domain/actions';
 import { faultsInPlan, normalizePlan, planOf } from '../../../domain/eventPlan';
 import type { Event } from '../../../domain/model/events';
@@ -20,10 +20,12 @@ export const publishEvent: Handler<'publishEvent'> = (commit, input) =>
   writePlan(commit, input, 'publish');
 
 /** A draft that never synced can be deleted too, so a missing one is no fault. */
-export const deleteDraft: Handler<'deleteDraft'> = async (commit, { eventId }) => {
-  const event = await ownEventIfAny(commit, eventId);
+export const deleteDraft: Handler<'deleteDraft'> = async (commit, input) => {
+  const event = await ownEventIfAny(commit, input.eventId);
   if (!event) return;
   if (event.status !== 'draft') throw new Refused('already_published');
+  const needs = compact(await commit.getAll(...event.needIds.map(id => commit.db.need(id))));
+  requireNoEditConflict({ event, needs, engagements: [] }, input);
   eraseDraft(commit, event);
 };
 

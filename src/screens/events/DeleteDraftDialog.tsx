@@ -1,14 +1,21 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import type { BasePlans } from '../../../domain/actions/events';
 import { Dialog } from '../../components/Dialog';
 import { showToast } from '../../store/toast';
 import { queueDeletion } from './draftQueue';
 
-export function DeleteDraftDialog({ eventId, onClose }: { eventId: string; onClose(): void }) {
+interface Props {
+  eventId: string;
+  basePlans: BasePlans;
+  onClose(): void;
+}
+
+export function DeleteDraftDialog({ eventId, basePlans, onClose }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const remove = async () => {
-    await queueDeletion(eventId);
+    await queueDeletion(eventId, basePlans);
     showToast(t('events.deleteDraft.done'));
     navigation.dispatch(StackActions.popToTop());
   };

@@ -50,10 +50,11 @@ export function getBasePlansAfter(queued: Parcel<'saveDraft'>): BasePlans {
   return plans;
 }
 
-export function queueDeletion(eventId: string): Promise<void> {
+/** The server keeps the draft if its version is not one of `basePlans`. */
+export function queueDeletion(eventId: string, basePlans: BasePlans): Promise<void> {
   noteDraft(eventId, null);
   forget(formKeyOf(eventId));
-  return replaceQueued({ action: 'deleteDraft', input: { eventId } });
+  return replaceQueued({ action: 'deleteDraft', input: { eventId, basePlans } });
 }
 
 /** Drops what this phone holds of a draft, once the server has taken a later version. */

@@ -54,7 +54,11 @@ export function ManageEvent({ records, now }: { records: EventRecords; now: numb
       </MenuGroup>
       <RefusalNotice refusal={duplicate.refusal} />
       {asking === 'delete' && (
-        <DeleteDraftDialog eventId={event.id} onClose={() => setAsking(null)} />
+        <DeleteDraftDialog
+          eventId={event.id}
+          basePlans={[planOf(event, needs)]}
+          onClose={() => setAsking(null)}
+        />
       )}
       {asking === 'cancel' && (
         <CancelDialog

@@ -62,7 +62,13 @@ export function EventForm({ subject, onStartOver }: { subject: Subject; onStartO
           onPress={() => setDeleting(true)}
         />
       )}
-      {deleting && <DeleteDraftDialog eventId={eventId} onClose={() => setDeleting(false)} />}
+      {deleting && (
+        <DeleteDraftDialog
+          eventId={eventId}
+          basePlans={form.getValues('basePlans')}
+          onClose={() => setDeleting(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -20,14 +20,19 @@ export function RefusedDraft({ parcel }: { parcel: DraftParcel }) {
   const { eventId } = parcel.input;
   const reason = format.refusal(parcel.refusal);
   const published = parcel.refusal.code === 'already_published';
-  const canRetry = !published && parcel.refusal.code !== 'edit_conflict';
+  const hasConflict = parcel.refusal.code === 'edit_conflict';
+  const canRetry = !published && !hasConflict;
   const retry = canRetry && (
     <Button compact kind="outlined" label={t('common.retry')} onPress={() => retryParcel(parcel)} />
   );
 
   if (parcel.action === 'deleteDraft')
     return (
-      <Notice tone="warning" title={t('events.sync.notDeleted')} text={reason}>
+      <Notice
+        tone="warning"
+        title={t('events.sync.notDeleted')}
+        text={hasConflict ? t('events.sync.changedElsewhere') : reason}
+      >
         <Row wrap>
           {retry}
           <Button

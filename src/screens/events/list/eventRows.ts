@@ -32,8 +32,9 @@ export function withQueuedDrafts(
   clientKey: string | null,
 ): EventRow[] {
   const pending = parcels.filter(
-    ({ input, refusal }) =>
+    ({ action, input, refusal }) =>
       refusal?.code !== 'already_published' &&
+      !(action === 'deleteDraft' && refusal?.code === 'edit_conflict') &&
       !stored.some(({ id, status }) => id === input.eventId && status !== 'draft'),
   );
   const untouched = stored.filter(({ id }) => !pending.some(({ input }) => input.eventId === id));
