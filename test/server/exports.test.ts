@@ -82,8 +82,10 @@ test('a CSV names an organizer who appears only after the first page', async () 
   const { provider, engagementId } = await market.booking('deposit_paid');
   await market.cloneCharge(engagementId, LARGE_EXPORT_ROW_COUNT);
   const organizer = await market.join('owner', { name: 'Zoe Lund' });
-  const lastPayment = (await market.db.all('payments').get()).docs.at(-1);
-  await lastPayment.ref.update({ ownerId: organizer.id });
+  // The export reads the newest charges first.
+  await market.db
+    .doc('payments', `${engagementId}_1`)
+    .update({ ownerId: organizer.id, chargedAt: 1 });
 
   const rows = rowsOf(await provider.call('exportEarnings', {}));
 
