@@ -24,7 +24,7 @@ interface Props {
   compact?: boolean;
 }
 
-// The themed Button would make Home evaluate gluestack's style engine and all of react-native-svg.
+// The themed Button would make Home evaluate gluestack's `styled` and all of react-native-svg.
 const GluestackButton = createButton({
   Root: Pressable,
   Text,
