@@ -3,8 +3,9 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { MARK } from '../../src/theme/mark';
 import { PALETTES, type Palette } from '../../src/theme/tokens';
+import { drawGarland } from './garland';
 
-// Redraws both platforms' icons and launch pictures from the mark: npm run icons
+// Redraws both platforms' icons and launch pictures, and the covers' garland: npm run icons
 
 const ANDROID = 'android/app/src/main/res';
 const IOS = 'ios/Bunting/Images.xcassets';
@@ -50,3 +51,5 @@ void save(
 );
 void save(`${IOS}/LaunchMark.imageset/light.png`, square(540, 1, light));
 void save(`${IOS}/LaunchMark.imageset/dark.png`, square(540, 1, dark));
+
+void save('src/assets/garland.png', sharp(Buffer.from(drawGarland(light.onPhoto, 3))));

@@ -1,7 +1,7 @@
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet, type ImageStyle, type TextStyle } from 'react-native';
 
 /** Makes a function that returns the style for a colour or a size. Each style is built on first use. */
-export function memoizeStyle<Value extends string | number, Style extends TextStyle>(
+export function memoizeStyle<Value extends string | number, Style extends TextStyle | ImageStyle>(
   createStyle: (value: Value) => Style,
 ) {
   const styles: Partial<Record<Value, Style>> = {};

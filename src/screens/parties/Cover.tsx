@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import type { Listing } from '../../../domain/model/listings';
+import garland from '../../assets/garland.png';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useTranslator } from '../../hooks/useTranslator';
 import { usePalette } from '../../theme/scheme';
+import { getFillStyle, memoizeStyle } from '../../theme/styles';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/tokens';
-import { Garland } from './Garland';
 import { isOver, type Standing } from './standing';
 
 const TONES = ['primary', 'secondary', 'warning'] as const;
+const GARLAND_OFFSETS = [0, 40, 80, 120, 160];
 
 interface Props {
   listing: Listing;
@@ -24,11 +26,12 @@ export function Cover({ listing: { title, startAt, place }, standing, children }
   const t = useTranslator();
   const format = useFormat();
   const palette = usePalette();
-  const lot = [...title].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  const tone = isOver(standing) ? 'quiet' : TONES[lot % TONES.length]!;
+  const hash = [...title].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const tone = isOver(standing) ? 'quiet' : TONES[hash % TONES.length]!;
+  const garlandOffset = GARLAND_OFFSETS[hash % GARLAND_OFFSETS.length]!;
   return (
-    <View style={[styles.cover, { backgroundColor: palette[tone] }]}>
-      <Garland colour={palette.onPhoto} shift={lot} />
+    <View style={[styles.cover, getFillStyle(palette[tone])]}>
+      <Image aria-hidden source={garland} style={getGarlandStyle(garlandOffset)} />
       <Row style={styles.line}>
         <Text size="title" colour="onFill" fill>
           {standing === 'ahead'
@@ -40,6 +43,13 @@ export function Cover({ listing: { title, startAt, place }, standing, children }
     </View>
   );
 }
+
+// All cards share one decoded image, where an SVG would be parsed and drawn for each.
+const getGarlandStyle = memoizeStyle((offset: number) => ({
+  width: 'auto',
+  height: 48,
+  marginLeft: -offset,
+}));
 
 const styles = StyleSheet.create({
   cover: {

@@ -1,5 +1,3 @@
-import Svg, { Path } from 'react-native-svg';
-
 const WIDTH = 1200;
 const HEIGHT = 48;
 const SWAG = { width: 200, sag: 20, pennants: 7 };
@@ -31,20 +29,12 @@ const LAYERS = OPACITIES.map((opacity, layer) => ({
   outline: PENNANTS.filter((_, index) => index % OPACITIES.length === layer).join(''),
 }));
 
-/** Bunting across its parent. `shift` slides it sideways, so that no two look the same. */
-export function Garland({ colour, shift }: { colour: string; shift: number }) {
-  return (
-    <Svg
-      aria-hidden
-      width="100%"
-      height={HEIGHT}
-      viewBox={`${shift % SWAG.width} 0 ${WIDTH - SWAG.width} ${HEIGHT}`}
-      preserveAspectRatio="xMinYMin slice"
-    >
-      <Path d={STRING} fill="none" stroke={colour} strokeOpacity={0.7} />
-      {LAYERS.map(({ opacity, outline }) => (
-        <Path key={opacity} d={outline} fill={colour} fillOpacity={opacity} />
-      ))}
-    </Svg>
+/** The SVG of the bunting on a public event's cover, at `scale` pixels per point. */
+export function drawGarland(colour: string, scale: number): string {
+  const layers = LAYERS.map(
+    ({ opacity, outline }) => `<path d="${outline}" fill="${colour}" fill-opacity="${opacity}"/>`,
   );
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH * scale}" height="${HEIGHT * scale}" viewBox="0 0 ${WIDTH} ${HEIGHT}">
+    <path d="${STRING}" fill="none" stroke="${colour}" stroke-opacity="0.7"/>${layers.join('')}
+    </svg>`;
 }
