@@ -7,7 +7,6 @@ import { flushOutbox, post, retryParcel, useOutbox } from './outbox';
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest'),
 );
-jest.mock('@react-native-community/netinfo', () => ({}));
 jest.mock('../services/api/call', () => ({ newId: () => crypto.randomUUID(), send: jest.fn() }));
 jest.useFakeTimers();
 
