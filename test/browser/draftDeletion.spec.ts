@@ -1,17 +1,5 @@
-import { newId } from '../../dev/actors';
 import { expect, test } from '../support/browserTest';
-
-async function openDraftOffline(market, phoneOf) {
-  const owner = await market.join('owner');
-  const [eventId, plan] = [newId(), market.plan()];
-  await owner.call('saveDraft', { eventId, plan });
-  const phone = await phoneOf(owner);
-  await phone.tap(/^Garden party/);
-  await expect(phone.field('Title')).toHaveValue('Garden party');
-  await phone.setOffline(true);
-  await phone.sees("You're offline");
-  return { owner, eventId, plan, phone };
-}
+import { openDraftOffline } from '../support/openDraft';
 
 async function deleteOpenDraft(phone) {
   await phone.tap('Delete draft');

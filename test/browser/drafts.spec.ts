@@ -1,5 +1,5 @@
-import { newId } from '../../dev/actors';
 import { expect, test } from '../support/browserTest';
+import { openDraftOffline } from '../support/openDraft';
 
 const UNSYNCED = 'Saved on this phone, not synced yet';
 
@@ -59,14 +59,9 @@ test('a draft that the server refuses, or that was published meanwhile, is kept 
   market,
   phoneOf,
 }) => {
-  const owner = await market.join('owner');
-  const eventId = newId();
-  await owner.call('saveDraft', { eventId, plan: market.plan() });
-  const phone = await phoneOf(owner);
-  await phone.tap(/^Garden party/);
-  await phone.fill({ Title: 'Midsummer garden party' });
-  await phone.setOffline(true);
-  await phone.sees("You're offline");
+  const { owner, eventId, phone } = await openDraftOffline(market, phoneOf, {
+    Title: 'Midsummer garden party',
+  });
   await phone.tap('Save draft');
 
   // On a phone whose clock is years behind, the form lets a past date through.

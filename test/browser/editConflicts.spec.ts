@@ -1,6 +1,6 @@
-import { newId } from '../../dev/actors';
 import { DAY } from '../../domain/time';
 import { expect, test } from '../support/browserTest';
+import { openDraftOffline } from '../support/openDraft';
 
 async function openPublishedEvent(market, phoneOf) {
   const owner = await market.join('owner');
@@ -114,14 +114,9 @@ test('an offline draft that another phone changed is kept for review, with both 
   market,
   phoneOf,
 }) => {
-  const owner = await market.join('owner');
-  const eventId = newId();
-  await owner.call('saveDraft', { eventId, plan: market.plan() });
-  const phone = await phoneOf(owner);
-  await phone.tap(/^Garden party/);
-  await phone.fill({ Title: 'Orchard supper' });
-  await phone.setOffline(true);
-  await phone.sees("You're offline");
+  const { owner, eventId, phone } = await openDraftOffline(market, phoneOf, {
+    Title: 'Orchard supper',
+  });
   await phone.tap('Save draft');
   await owner.call('saveDraft', { eventId, plan: market.plan({ guestCount: 120 }) });
 
@@ -141,14 +136,10 @@ test("a phone's own offline save syncs under its open form without a conflict", 
   market,
   phoneOf,
 }) => {
-  const owner = await market.join('owner');
-  const eventId = newId();
-  await owner.call('saveDraft', { eventId, plan: market.plan() });
-  const phone = await phoneOf(owner);
-  await phone.tap(/^Garden party/);
-  await phone.fill({ Title: 'Orchard supper', Note: 'Buffet' });
-  await phone.setOffline(true);
-  await phone.sees("You're offline");
+  const { eventId, phone } = await openDraftOffline(market, phoneOf, {
+    Title: 'Orchard supper',
+    Note: 'Buffet',
+  });
   await phone.tap('Save draft');
   await phone.tap(/^Orchard supper/);
   await phone.fill({ Title: 'Harvest dinner', Note: 'Three courses' });
