@@ -91,3 +91,27 @@ test('older payments precede more pending reviews than Home reads', async ({ mar
     'Say how it went',
   ]);
 });
+
+test('offline, Show more lists the cached tasks and is then disabled until the rest can load', async ({
+  market,
+  phoneOf,
+}) => {
+  const { organizer, engagementId } = await market.booking('accepted');
+  const engagement = await market.get('engagements', engagementId);
+  for (const id of Array.from({ length: 5 }, () => newId()))
+    await market.db.doc('engagements', id).set({ ...engagement, id });
+  const phone = await phoneOf(organizer);
+  const depositTasks = phone.text('Pay the $200.00 deposit');
+  await expect(depositTasks).toHaveCount(3);
+
+  await phone.restartOffline();
+  await phone.tap('Show more');
+  await expect(depositTasks).toHaveCount(4);
+  await expect(phone.button('Show more')).toBeDisabled();
+  await phone.sees(/^You're offline$/);
+  await phone.inspect('needs-your-action-offline');
+
+  await phone.setOffline(false);
+  await expect(depositTasks).toHaveCount(6);
+  await phone.lacks('Show more');
+});

@@ -10,10 +10,9 @@ import {
   needsWithOffers,
   unseenRevisions,
 } from '../../services/api/todo';
+import { SHOW_MORE_FACTOR, SHOWN_FOLDED } from './taskLimits';
 import { createBidTask, createOffersTask, createRevisionTask, createStepTasks } from './tasks';
-import { useTaskList, type TaskSearch } from './useTaskList';
-
-const SHOWN_FOLDED = 3;
+import { createTaskSearch, useTaskList } from './useTaskList';
 
 /** The most urgent tasks of the signed-in user. */
 export function useTasks() {
@@ -22,7 +21,7 @@ export function useTasks() {
   const organizes = isOrganizer(role);
   const [shownCount, setShownCount] = useState(SHOWN_FOLDED);
 
-  let search: TaskSearch = { shownCount, tasks: [], loadingKinds: [] };
+  let search = createTaskSearch(shownCount);
   search = useTaskList(search, {
     source: organizes && listStepsBeforeDelivery(id, 'organizer'),
     mostUrgentKind: 'payDeposit',
@@ -60,16 +59,20 @@ export function useTasks() {
     mostUrgentKind: 'reviewOffers',
     createTasks: need => [createOffersTask(need)].filter(({ path }) => !linkedPaths.includes(path)),
   });
-  const { tasks } = useTaskList(search, {
+  search = useTaskList(search, {
     source: bids && listStepsAfterDelivery(id, 'provider'),
     mostUrgentKind: 'review',
     createTasks: engagement => createStepTasks(engagement, 'provider', format),
   });
 
+  const { tasks, refusal } = search;
+  const hasHiddenTasks = tasks.length > shownCount;
   const isExpanded = Math.min(shownCount, tasks.length) > SHOWN_FOLDED;
   return {
     tasks: tasks.slice(0, shownCount),
-    showMore: tasks.length > shownCount ? () => setShownCount(shownCount * 3) : null,
+    showMore: hasHiddenTasks || refusal ? () => setShownCount(shownCount * SHOW_MORE_FACTOR) : null,
+    /** Why `showMore` is disabled: more tasks may exist, but none is on the device. */
+    showMoreRefusal: hasHiddenTasks ? null : refusal,
     showFewer: isExpanded ? () => setShownCount(SHOWN_FOLDED) : null,
   };
 }
