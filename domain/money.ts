@@ -1,5 +1,6 @@
 import type { TCurrencyCode } from 'countries-list';
 import { currencies } from 'countries-list/currencies';
+import { getIntlResult } from './intlCache';
 
 export interface Money {
   amount: number;
@@ -46,7 +47,7 @@ export function totalsOf(amounts: Money[]): Money[] {
 
 const formats = new Map<string, Intl.NumberFormat>();
 
-export function formatMoney(minor: number, currency: string, locale: string): string {
+function getMoneyFormat(currency: string, locale: string): Intl.NumberFormat {
   const { decimals } = currencyFacts(currency);
   const format =
     formats.get(locale + currency) ??
@@ -57,7 +58,13 @@ export function formatMoney(minor: number, currency: string, locale: string): st
       maximumFractionDigits: decimals,
     });
   formats.set(locale + currency, format);
-  return format.format(minor / 10 ** decimals);
+  return format;
+}
+
+export function formatMoney(minor: number, currency: string, locale: string): string {
+  return getIntlResult(`${locale} ${currency} ${minor}`, () =>
+    getMoneyFormat(currency, locale).format(minor / 10 ** currencyFacts(currency).decimals),
+  );
 }
 
 const decimalMarkOf = (locale: string) =>

@@ -1,3 +1,5 @@
+import { getIntlResult } from './intlCache';
+
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
@@ -66,25 +68,21 @@ function readOffset(epochMs: number, timeZone: string): number {
 
 /** No zone in the tz database changes its offset and changes it back within this interval. */
 const OFFSET_SAMPLE_INTERVAL = 6 * DAY;
-const offsetSamples = new Map<string, number>();
 
-function getOffsetSample(sampleIndex: number, timeZone: string): number {
-  const key = `${timeZone} ${sampleIndex}`;
-  const offset =
-    offsetSamples.get(key) ?? readOffset(sampleIndex * OFFSET_SAMPLE_INTERVAL, timeZone);
-  offsetSamples.set(key, offset);
-  return offset;
-}
+const getCachedOffset = (epochMs: number, timeZone: string) =>
+  getIntlResult(`offset ${timeZone} ${Math.floor(epochMs / MINUTE)}`, () =>
+    readOffset(epochMs, timeZone),
+  );
 
 /**
  * How far a zone's clocks are ahead of UTC at an instant, in milliseconds. `Intl` calls are slow, so
  * an instant between two equal cached samples needs none.
  */
 export function offsetAt(epochMs: number, timeZone: string): number {
-  const sampleIndex = Math.floor(epochMs / OFFSET_SAMPLE_INTERVAL);
-  const offsetBefore = getOffsetSample(sampleIndex, timeZone);
-  const offsetAfter = getOffsetSample(sampleIndex + 1, timeZone);
-  return offsetBefore === offsetAfter ? offsetBefore : readOffset(epochMs, timeZone);
+  const sampleAt = Math.floor(epochMs / OFFSET_SAMPLE_INTERVAL) * OFFSET_SAMPLE_INTERVAL;
+  const offsetBefore = getCachedOffset(sampleAt, timeZone);
+  const offsetAfter = getCachedOffset(sampleAt + OFFSET_SAMPLE_INTERVAL, timeZone);
+  return offsetBefore === offsetAfter ? offsetBefore : getCachedOffset(epochMs, timeZone);
 }
 
 /** What the venue's clocks show at an instant, as YYYY-MM-DDTHH:mm. */

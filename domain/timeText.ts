@@ -1,3 +1,4 @@
+import { getIntlResult } from './intlCache';
 import { DAY, HOUR, MINUTE, offsetAt, type Span } from './time';
 
 const STYLES = {
@@ -9,8 +10,6 @@ const STYLES = {
 export type TimeStyle = keyof typeof STYLES;
 
 const formats = new Map<string, Intl.DateTimeFormat>();
-/** Formatted times by minute of the day, and dates by day. */
-const texts = new Map<string, string>();
 
 function getFormat(style: TimeStyle, locale: string): Intl.DateTimeFormat {
   const format =
@@ -23,10 +22,9 @@ function getFormat(style: TimeStyle, locale: string): Intl.DateTimeFormat {
 /** `localMs` is an instant plus its zone's offset, so its UTC fields are the local ones. */
 function formatLocalTime(localMs: number, style: TimeStyle, locale: string): string {
   const index = Math.floor(style === 'time' ? (localMs % DAY) / MINUTE : localMs / DAY);
-  const key = `${locale} ${style} ${index}`;
-  const text = texts.get(key) ?? getFormat(style, locale).format(localMs);
-  texts.set(key, text);
-  return text;
+  return getIntlResult(`${locale} ${style} ${index}`, () =>
+    getFormat(style, locale).format(localMs),
+  );
 }
 
 export function formatInstant(
@@ -65,7 +63,7 @@ export function formatSpan(
   const end = endAt + offsetAt(endAt, timeZone);
   // A line can always break after the dash, and a no-break space there would indent the next line.
   const formatTimeRange = () =>
-    [`${formatTime(start)} –`, formatTime(end)].map(preventLineBreaks).join(' ');
+    `${preventLineBreaks(formatTime(start))}\u00A0– ${preventLineBreaks(formatTime(end))}`;
   const isOneDay = Math.floor(start / DAY) === Math.floor(end / DAY);
   const span = isOneDay
     ? `${formatDay(start)} · ${formatTimeRange()}`

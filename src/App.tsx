@@ -1,11 +1,12 @@
 import { useEffect, useState, type ComponentType } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './components/ToastHost';
-import { FirstFrameContext, useFrameDrawn } from './hooks/useFirstFrame';
+import { FirstFrameContext, useFirstFrameStatus } from './hooks/useFirstFrame';
 import { ServicesContext } from './hooks/useServices';
 import { RootStack } from './navigation/RootStack';
 import { connect } from './services/api/connection';
 import type { Services } from './services/Services';
+import { saveIntlResultsOnExit } from './services/storage/intlResults';
 import { followNetwork } from './store/followNetwork';
 import { loadStoredState } from './store/loadStoredState';
 import { OnlineContext, useNetwork } from './store/network';
@@ -33,8 +34,10 @@ function App({ services }: { services: Services }) {
   useEffect(() => followNetwork(), []);
   useEffect(() => flushOutboxOnReconnect(), []);
 
-  const hasFirstFrame = useFrameDrawn();
+  const firstFrameStatus = useFirstFrameStatus();
+  const hasFirstFrame = firstFrameStatus !== 'pending';
   useEffect(() => (hasFirstFrame ? followSignIn() : undefined), [hasFirstFrame]);
+  useEffect(() => (hasFirstFrame ? saveIntlResultsOnExit() : undefined), [hasFirstFrame]);
 
   const appearance = usePreferences(state => state.appearance);
   useEffect(() => services.device.setAppearance(appearance), [services, appearance]);
@@ -46,7 +49,7 @@ function App({ services }: { services: Services }) {
         <Themed>
           <OnlineContext value={online}>
             <FirstFrameContext value={hasFirstFrame}>
-              <RootStack />
+              <RootStack key={firstFrameStatus === 'outdated' ? 'remounted' : 'initial'} />
             </FirstFrameContext>
           </OnlineContext>
           <ToastHost />

@@ -1,4 +1,5 @@
 import { createContext, useContext, useEffect, useState } from 'react';
+import { revalidateIntlResults } from '../../domain/intlCache';
 
 export const FirstFrameContext = createContext(true);
 
@@ -8,11 +9,16 @@ export const FirstFrameContext = createContext(true);
  */
 export const useHasFirstFrame = () => useContext(FirstFrameContext);
 
-/** Becomes true after the frame in which the component mounts. */
-export function useFrameDrawn(): boolean {
-  const [isDrawn, setIsDrawn] = useState(false);
+/**
+ * Changes after the frame in which the component mounts. That frame is 'outdated' if it used a
+ * stored `Intl` result that no longer holds, such as the device's previous time zone.
+ */
+export function useFirstFrameStatus() {
+  const [status, setStatus] = useState<'pending' | 'current' | 'outdated'>('pending');
   useEffect(() => {
-    requestAnimationFrame(() => setIsDrawn(true));
+    const updateStatus = () => setStatus(revalidateIntlResults() ? 'current' : 'outdated');
+    // An animation frame callback runs before its frame is drawn.
+    requestAnimationFrame(() => setTimeout(updateStatus));
   }, []);
-  return isDrawn;
+  return status;
 }

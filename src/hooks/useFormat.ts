@@ -1,40 +1,45 @@
+import { getIntlResult } from '../../domain/intlCache';
 import type { WhenAndWhere } from '../../domain/model/events';
 import type { Language, Person } from '../../domain/model/people';
 import { formatMoney, type Money } from '../../domain/money';
 import type { Refusal } from '../../domain/refusals';
 import { DAY, HOUR, MINUTE, type Span } from '../../domain/time';
 import { formatInstant, formatSpan, type TimeStyle } from '../../domain/timeText';
-import { deviceTimeZone, localeFor } from '../i18n/locale';
+import { getDeviceTimeZone, getLocale } from '../i18n/locale';
 import { getTranslator } from '../i18n/translator';
 import { useLanguage } from './useLanguage';
 
-function formatsFor(language: Language) {
+/** The formatter rounds to one decimal. */
+function createNumberFormatter(locale: string, minimumFractionDigits: 0 | 1) {
+  let format: Intl.NumberFormat | undefined;
+  return (value: number) =>
+    getIntlResult(`${locale} number ${minimumFractionDigits} ${value}`, () => {
+      format ??= new Intl.NumberFormat(locale, { minimumFractionDigits, maximumFractionDigits: 1 });
+      return format.format(value);
+    });
+}
+
+function createFormat(language: Language, locale: string) {
   const t = getTranslator(language);
-  const locale = localeFor(language);
-  const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
-  const tenths = new Intl.NumberFormat(locale, {
-    minimumFractionDigits: 1,
-    maximumFractionDigits: 1,
-  });
-  const instant = (epochMs: number, style: TimeStyle, timeZone = deviceTimeZone) =>
+  const number = createNumberFormatter(locale, 0);
+  const instant = (epochMs: number, style: TimeStyle, timeZone = getDeviceTimeZone()) =>
     formatInstant(epochMs, style, timeZone, locale);
   const span = (times: Span, timeZone: string) =>
-    formatSpan(times, timeZone, locale, deviceTimeZone);
+    formatSpan(times, timeZone, locale, getDeviceTimeZone());
 
   return {
     t,
     locale,
     instant,
     span,
-    number: (value: number) => numbers.format(value),
-    rating: (value: number) => tenths.format(value),
+    number,
+    rating: createNumberFormatter(locale, 1),
     money: (minor: number, currency: string) => formatMoney(minor, currency, locale),
     /** One amount per currency, as "$10.00 + €5.00". Empty if `amounts` is. */
     totals: (amounts: Money[]) =>
       amounts.map(({ amount, currency }) => formatMoney(amount, currency, locale)).join(' + '),
-    guestCount: (count: number) => t('common.guestCount', { count, figure: numbers.format(count) }),
-    distance: (km: number) =>
-      t('common.km', { distance: numbers.format(km < 10 ? km : Math.round(km)) }),
+    guestCount: (count: number) => t('common.guestCount', { count, figure: number(count) }),
+    distance: (km: number) => t('common.km', { distance: number(km < 10 ? km : Math.round(km)) }),
     /** When an event runs, in venue time. */
     when: (event: WhenAndWhere) => span(event, event.place.timeZone),
     /** When something happened, on this phone's clock. */
@@ -51,19 +56,19 @@ function formatsFor(language: Language) {
     name: (person: Person): string =>
       person.deleted ? t('common.deletedUser') : person.displayName,
     refusal({ code, values }: Refusal): string {
-      const limit =
-        typeof values?.limit === 'number' ? numbers.format(values.limit) : values?.limit;
+      const limit = typeof values?.limit === 'number' ? number(values.limit) : values?.limit;
       return t(`refusals.${code}`, { ...values, limit });
     },
   };
 }
 
-export type Format = ReturnType<typeof formatsFor>;
+export type Format = ReturnType<typeof createFormat>;
 
-const formats: Partial<Record<Language, Format>> = {};
+const formatsByLocale: Record<string, Format> = {};
 
 /** Words numbers, amounts, times, names and refusals in the reader's language and region. */
 export function useFormat(): Format {
   const language = useLanguage();
-  return (formats[language] ??= formatsFor(language));
+  const locale = getLocale(language);
+  return (formatsByLocale[locale] ??= createFormat(language, locale));
 }

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
-import { deviceLanguage } from '../i18n/locale';
+import type { Language } from '../../domain/model/people';
 
-export const LanguageContext = createContext(deviceLanguage());
+export const LanguageContext = createContext<Language>('en');
 
 export const useLanguage = () => useContext(LanguageContext);

@@ -1,12 +1,19 @@
+import { getIntlResult } from '../../domain/intlCache';
 import { HOME_LOCALES, LANGUAGES, type Language } from '../../domain/model/people';
 
-const device = new Intl.DateTimeFormat().resolvedOptions();
+let deviceOptions: Intl.ResolvedDateTimeFormatOptions | undefined;
+const getDeviceOptions = () => (deviceOptions ??= new Intl.DateTimeFormat().resolvedOptions());
 
-export const deviceTimeZone = device.timeZone;
+const getDeviceLocale = () => getIntlResult('deviceLocale', () => getDeviceOptions().locale);
 
-export const deviceLanguage = () =>
-  LANGUAGES.find(language => device.locale.startsWith(language)) ?? 'en';
+export const getDeviceTimeZone = () =>
+  getIntlResult('deviceTimeZone', () => getDeviceOptions().timeZone);
+
+export const getDeviceLanguage = () =>
+  LANGUAGES.find(language => getDeviceLocale().startsWith(language)) ?? 'en';
 
 /** The phone's own regional formats when it speaks the language, and the language's usual ones otherwise. */
-export const localeFor = (language: Language) =>
-  device.locale.startsWith(`${language}-`) ? device.locale : HOME_LOCALES[language];
+export function getLocale(language: Language): string {
+  const deviceLocale = getDeviceLocale();
+  return deviceLocale.startsWith(`${language}-`) ? deviceLocale : HOME_LOCALES[language];
+}

@@ -1,4 +1,5 @@
 import { speak } from '../i18n';
+import { loadIntlResults } from '../services/storage/intlResults';
 import { usePreferences } from './preferences';
 import { openAccount, useSession } from './session';
 
@@ -10,7 +11,9 @@ export async function loadStoredState(): Promise<void> {
 async function loadSession() {
   await useSession.persist.rehydrate();
   const { accountId } = useSession.getState();
-  if (accountId) await openAccount(accountId);
+  if (!accountId) return;
+  await openAccount(accountId);
+  loadIntlResults();
 }
 
 async function loadPreferences() {

@@ -1,5 +1,5 @@
 import type { Language } from '../../domain/model/people';
-import { deviceLanguage } from '../i18n/locale';
+import { getDeviceLanguage } from '../i18n/locale';
 import type { Scheme } from '../theme/tokens';
 import { deviceStore } from './stored';
 
@@ -10,5 +10,10 @@ interface Preferences {
 
 export const usePreferences = deviceStore<Preferences>('preferences', {
   appearance: 'system',
-  language: deviceLanguage(),
+  language: 'en',
+});
+
+// Reading the device's language takes a slow `Intl` call, which stored preferences make unnecessary.
+usePreferences.persist.setOptions({
+  merge: (stored, defaults) => ({ ...defaults, ...(stored ?? { language: getDeviceLanguage() }) }),
 });

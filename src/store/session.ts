@@ -1,3 +1,4 @@
+import { clearIntlResults } from '../../domain/intlCache';
 import { endSignIn, watchSignIn } from '../services/api/auth';
 import { writeMark } from '../services/api/marks';
 import { eraseCache, openCache } from '../services/storage/cache';
@@ -20,6 +21,7 @@ async function switchAccount(accountId: string | null) {
   if (accountId !== useSession.getState().accountId) {
     useSession.setState({ accountId: null });
     ACCOUNT_STORES.forEach(store => store.close());
+    clearIntlResults();
     await eraseCache();
     if (!accountId) return;
     await openAccount(accountId);

@@ -12,7 +12,8 @@ const gluestackConfig = { aliases: {}, tokens: { space: SPACE, radii: RADIUS, fo
 /** Provides the language, and the system's light or dark scheme unless Settings overrides it. */
 export function Themed({ children }: PropsWithChildren) {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const { appearance, language } = usePreferences();
+  const appearance = usePreferences(state => state.appearance);
+  const language = usePreferences(state => state.language);
   const scheme = appearance === 'system' ? system : appearance;
   return (
     <SchemeContext value={scheme}>

@@ -4,7 +4,7 @@ import { LanguageContext } from '../../src/hooks/useLanguage';
 
 jest.mock('../../src/i18n/locale', () => ({
   ...jest.requireActual('../../src/i18n/locale'),
-  localeFor: language => ({ en: 'en-US', es: 'es-CR' })[language],
+  getLocale: language => ({ en: 'en-US', es: 'es-CR' })[language],
 }));
 
 function renderPriceText(language) {

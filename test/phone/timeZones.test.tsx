@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { NativeModules, Platform } from 'react-native';
 import { instantToVenueTime, venueTimeToInstant } from '../../domain/time';
-import { deviceTimeZone } from '../../src/i18n/locale';
+import { getDeviceTimeZone } from '../../src/i18n/locale';
 import {
   expectText,
   fetchDocument,
@@ -18,9 +18,10 @@ import {
 const { email, romeId, sydneyId, azoresId, tokyoId, tokyoBidId } = fixtures.timeZones;
 
 // A native picker shows and returns instants in the zone that it is given, or else in the phone's.
-const toInstant = (wallClock, timeZone = deviceTimeZone) =>
+const toInstant = (wallClock, timeZone = getDeviceTimeZone()) =>
   venueTimeToInstant(wallClock, timeZone).epochMs;
-const toWallClock = (epochMs, timeZone = deviceTimeZone) => instantToVenueTime(epochMs, timeZone);
+const toWallClock = (epochMs, timeZone = getDeviceTimeZone()) =>
+  instantToVenueTime(epochMs, timeZone);
 
 async function pickOnAndroid(part, wallClock) {
   const picker = part === 'date' ? NativeModules.RNCDatePicker : NativeModules.RNCTimePicker;
@@ -50,7 +51,7 @@ const pickStart = Platform.select({ android: pickOnAndroid, ios: pickOnIos });
 beforeEach(() => launchSignedIn(email));
 afterEach(signOutAndClose);
 
-describe(`on a phone in ${deviceTimeZone}`, () => {
+describe(`on a phone in ${getDeviceTimeZone()}`, () => {
   test('16:00 in Rome is stored as 14:00Z and shown with its zone', async () => {
     openLink(`plan/${romeId}`);
 

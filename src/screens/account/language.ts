@@ -32,7 +32,6 @@ export function useLanguageInStep(me: User | null): void {
   }, [id, chosen]);
 
   useEffect(() => {
-    if (!language || language === usePreferences.getState().language) return;
-    if (!choiceIsQueued()) usePreferences.setState({ language });
+    if (language && !choiceIsQueued()) usePreferences.setState({ language });
   }, [language]);
 }

@@ -4,7 +4,7 @@ import { countDaysBetween } from '../../../domain/days';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
-import { deviceTimeZone } from '../../i18n/locale';
+import { getDeviceTimeZone } from '../../i18n/locale';
 import { SPACE } from '../../theme/tokens';
 
 const RECENT_DAYS = ['chat.today', 'chat.yesterday'] as const;
@@ -12,7 +12,7 @@ const RECENT_DAYS = ['chat.today', 'chat.yesterday'] as const;
 export function DayHeading({ at }: { at: number }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const recent = RECENT_DAYS[countDaysBetween(at, useNow(), deviceTimeZone)];
+  const recent = RECENT_DAYS[countDaysBetween(at, useNow(), getDeviceTimeZone())];
   return (
     <Text
       role="heading"

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { usePaged } from '../../hooks/usePaged';
 import { useUnreportedParcels } from '../../hooks/useParcels';
-import { deviceTimeZone } from '../../i18n/locale';
+import { getDeviceTimeZone } from '../../i18n/locale';
 import { messagesOn } from '../../services/api/threads';
 import { linesOf } from './lines';
 
@@ -12,7 +12,7 @@ export function useTranscript(bidId: string) {
 
   const lines = useMemo(() => {
     const threadParcels = parcels.filter(({ input }) => input.bidId === bidId);
-    return linesOf(messages ?? [], threadParcels, deviceTimeZone);
+    return linesOf(messages ?? [], threadParcels, getDeviceTimeZone());
   }, [bidId, messages, parcels]);
 
   return { list, lines };

@@ -3,12 +3,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Blank } from '../../components/Blank';
 import { Screen } from '../../components/Screen';
 import { speak } from '../../i18n';
-import { deviceLanguage } from '../../i18n/locale';
+import { getDeviceLanguage } from '../../i18n/locale';
 import { Themed } from '../../theme/Themed';
 
 /** Stands in for the whole app in a build that lacks some of its settings. */
 export function MissingSettings({ names }: { names: string[] }) {
-  speak(deviceLanguage());
+  speak(getDeviceLanguage());
   return (
     <SafeAreaProvider>
       <Themed>

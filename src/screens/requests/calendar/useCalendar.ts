@@ -4,7 +4,7 @@ import { DAY, venueDay } from '../../../../domain/time';
 import { useAction } from '../../../hooks/useAction';
 import { useLive } from '../../../hooks/useLive';
 import { useMe } from '../../../hooks/useMe';
-import { deviceTimeZone } from '../../../i18n/locale';
+import { getDeviceTimeZone } from '../../../i18n/locale';
 import { bookingsDuring, setDaysBlocked } from '../../../services/api/providerSettings';
 
 export type CalendarState = ReturnType<typeof useCalendar>;
@@ -13,7 +13,7 @@ const monthOf = (day: string) => day.slice(0, 7);
 
 /** The month on show with its bookings, and the run of days that is chosen. */
 export function useCalendar(blockedDays: string[]) {
-  const today = venueDay(Date.now(), deviceTimeZone);
+  const today = venueDay(Date.now(), getDeviceTimeZone());
   const [month, setMonth] = useState(monthOf(today));
   const [{ first, last }, setChosen] = useState({ first: today, last: today });
   /** Whether the next tap ends a run rather than choosing a single day. */
