@@ -1,10 +1,9 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, Text, View } from 'react-native';
 import type { Person } from '../../domain/model/people';
 import { addressOf } from '../services/api/connection';
 import { usePalette } from '../theme/scheme';
-import { getDiscStyle, getFillStyle } from '../theme/styles';
+import { getDiscStyle, getTextStyle } from '../theme/styles';
 import { Icon } from './Icon';
-import { Text } from './Text';
 
 const TEXT_SIZES = { 32: 'caption', 48: 'heading', 60: 'title', 96: 'display' } as const;
 
@@ -19,14 +18,15 @@ function initialsOf(name: string): string {
 
 /** The initials lie under the photo, so they show while it loads and when it cannot. */
 export function Avatar({ person, size = 48 }: { person: Person; size?: keyof typeof TEXT_SIZES }) {
+  const palette = usePalette();
   const initials = person.deleted ? '' : initialsOf(person.displayName);
   return (
-    <View
-      aria-hidden
-      style={[getDiscStyle(size), getFillStyle(usePalette().secondary), styles.clipped]}
-    >
+    <View aria-hidden style={getDiscStyle(size, palette.secondary)}>
       {initials ? (
-        <Text size={TEXT_SIZES[size]} weight="semibold" colour="onFill" allowFontScaling={false}>
+        <Text
+          allowFontScaling={false}
+          style={getTextStyle(palette.onFill, TEXT_SIZES[size], 'semibold')}
+        >
           {initials}
         </Text>
       ) : (
@@ -38,5 +38,3 @@ export function Avatar({ person, size = 48 }: { person: Person; size?: keyof typ
     </View>
   );
 }
-
-const styles = StyleSheet.create({ clipped: { overflow: 'hidden' } });

@@ -1,13 +1,12 @@
 import { createButton } from '@gluestack-ui/button';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useTranslator } from '../hooks/useTranslator';
 import { useOnline } from '../store/network';
 import { usePalette } from '../theme/scheme';
-import { getFillStyle, memoizeStyle } from '../theme/styles';
+import { createTextStyle, getFillStyle, memoizeStyle } from '../theme/styles';
 import type { IconName } from '../theme/symbols';
 import { CONTROL_HEIGHT, PRESSED, RADIUS, SPACE, TOUCH_TARGET } from '../theme/tokens';
 import { Icon } from './Icon';
-import { Text } from './Text';
 
 interface Props {
   label: string;
@@ -78,19 +77,19 @@ export function Button({
         ) : (
           icon && <Icon name={icon} colour={ink} />
         )}
-        <Text weight="semibold" size={compact ? 'small' : 'body'} colour={ink} centred>
+        <Text style={getLabelStyle(palette[ink], compact ? 'small' : 'body', 'semibold')}>
           {label}
         </Text>
       </Base>
-      {reason ? (
-        <Text size="caption" colour="quiet" centred>
-          {reason}
-        </Text>
-      ) : null}
+      {reason ? <Text style={getLabelStyle(palette.quiet, 'caption')}>{reason}</Text> : null}
     </View>
   );
 }
 
+const getLabelStyle = memoizeStyle((...text: Parameters<typeof createTextStyle>) => ({
+  ...createTextStyle(...text),
+  textAlign: 'center',
+}));
 const getOutlineStyle = memoizeStyle((borderColor: string) => ({ borderColor, borderWidth: 1.5 }));
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { PixelRatio, Pressable, View, type ViewProps } from 'react-native';
+import { PixelRatio, Pressable, Text as NativeText, View, type ViewProps } from 'react-native';
 import { themedStyles } from '../theme/scheme';
+import { createTextStyle, memoizeStyle } from '../theme/styles';
 import { PRESSED, RADIUS, SPACE, TOUCH_TARGET } from '../theme/tokens';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -30,12 +31,15 @@ export function Card({ title, aside, children, style, ...props }: CardProps) {
 /** The least width of a title at the default text size. */
 const MIN_TITLE_WIDTH = 96;
 
-/** A title in a wrapping row. At large text sizes the pill after it wraps, and its words stay whole. */
-export function TitleColumn({ children }: { children: ReactNode }) {
-  const fontScale = PixelRatio.getFontScale();
-  const scaledWidth = fontScale !== 1 && { flexBasis: MIN_TITLE_WIDTH * fontScale };
-  return <View style={[useStyles().titles, scaledWidth]}>{children}</View>;
-}
+const getScaledTitleStyle = memoizeStyle((fontScale: number) => ({
+  flexGrow: 1,
+  flexShrink: 1,
+  flexBasis: MIN_TITLE_WIDTH * fontScale,
+  gap: 2,
+}));
+
+/** For a title in a wrapping row. At large text sizes the pill after it wraps, and its words stay whole. */
+export const getTitleColumnStyle = () => getScaledTitleStyle(PixelRatio.getFontScale());
 
 interface ListCardProps {
   title: string;
@@ -79,16 +83,16 @@ export function ListCard({
         style={({ pressed }) => [styles.head, pressed && PRESSED]}
       >
         {leading}
-        <TitleColumn>
-          <Text weight="semibold" numberOfLines={2}>
+        <View style={getTitleColumnStyle()}>
+          <NativeText numberOfLines={2} style={styles.title}>
             {title}
-          </Text>
+          </NativeText>
           {subtitle ? (
-            <Text size="small" colour="quiet" numberOfLines={2}>
+            <NativeText numberOfLines={2} style={styles.subtitle}>
               {subtitle}
-            </Text>
+            </NativeText>
           ) : null}
-        </TitleColumn>
+        </View>
         {trailing}
       </Pressable>
       {children}
@@ -113,5 +117,6 @@ const useStyles = themedStyles(palette => ({
     gap: SPACE.m,
     minHeight: TOUCH_TARGET,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TITLE_WIDTH, gap: 2 },
+  title: createTextStyle(palette.text, 'body', 'semibold'),
+  subtitle: createTextStyle(palette.quiet, 'small'),
 }));

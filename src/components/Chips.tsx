@@ -1,10 +1,10 @@
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, Text, View } from 'react-native';
 import { COUNT_LIMIT } from '../services/api/sources';
 import { themedStyles } from '../theme/scheme';
+import { createTextStyle } from '../theme/styles';
 import type { IconName } from '../theme/symbols';
 import { PRESSED, RADIUS, SPACE, TOUCH_TARGET } from '../theme/tokens';
 import { Icon } from './Icon';
-import { Text } from './Text';
 
 interface ChipProps {
   label: string;
@@ -36,17 +36,9 @@ export function Chip({
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {icon && <Icon name={icon} size={18} colour={selected ? 'onFill' : 'primary'} />}
-        <Text size="small" weight="medium" colour={selected ? 'onFill' : 'text'}>
-          {label}
-        </Text>
+        <Text style={selected ? styles.selectedLabel : styles.label}>{label}</Text>
         {count !== undefined && (
-          <Text
-            size="caption"
-            weight="semibold"
-            colour={selected ? 'primary' : 'quiet'}
-            centred
-            style={styles.count}
-          >
+          <Text style={[styles.count, selected && styles.selectedCount]}>
             {count < COUNT_LIMIT ? `${count}${orMore ? '+' : ''}` : `${COUNT_LIMIT - 1}+`}
           </Text>
         )}
@@ -128,7 +120,12 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
   },
   selected: { backgroundColor: palette.primary, borderColor: palette.primary },
+  label: createTextStyle(palette.text, 'small', 'medium'),
+  selectedLabel: createTextStyle(palette.onFill, 'small', 'medium'),
+  selectedCount: { color: palette.primary },
   count: {
+    ...createTextStyle(palette.quiet, 'caption', 'semibold'),
+    textAlign: 'center',
     minWidth: 20,
     paddingHorizontal: 6,
     paddingVertical: 2,

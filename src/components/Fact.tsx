@@ -1,25 +1,33 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { usePalette } from '../theme/scheme';
+import { createTextStyle, FILL_ROW, getTextStyle, memoizeStyle } from '../theme/styles';
 import type { IconName } from '../theme/symbols';
 import { SPACE, TOUCH_TARGET, type Colour, type Tone } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Row } from './Layout';
-import { Text } from './Text';
 
 /** An icon and a line of text, which wraps and is never cut off. */
 export function Fact({ icon, tone, children }: { icon: IconName; tone?: Tone; children: string }) {
   return (
     <View style={styles.fact}>
       <Icon name={icon} colour={tone} />
-      <Text size="small" colour={tone} fill>
-        {children}
-      </Text>
+      <Text style={getFactTextStyle(usePalette()[tone ?? 'text'])}>{children}</Text>
     </View>
   );
 }
 
-/** An address in a list row: two lines with an ellipsis, and all of it on a tap. */
-export function FoldedAddress({ address }: { address: string }) {
+/** About two lines of a card on a small phone. */
+const MAX_UNFOLDED_LENGTH = 60;
+
+/** An address in a list row. A short one is not a button, so a tap on it opens the row. */
+export function RowAddress({ address }: { address: string }) {
+  if (address.length > MAX_UNFOLDED_LENGTH) return <FoldedAddress address={address} />;
+  return <Fact icon="map-marker-outline">{address}</Fact>;
+}
+
+/** Two lines with an ellipsis, and all of `address` on a tap. */
+function FoldedAddress({ address }: { address: string }) {
   const [unfolded, setUnfolded] = useState(false);
   return (
     <Pressable
@@ -30,7 +38,10 @@ export function FoldedAddress({ address }: { address: string }) {
       style={styles.address}
     >
       <Icon name="map-marker-outline" />
-      <Text size="small" numberOfLines={unfolded ? undefined : 2}>
+      <Text
+        numberOfLines={unfolded ? undefined : 2}
+        style={getTextStyle(usePalette().text, 'small')}
+      >
         {address}
       </Text>
     </Pressable>
@@ -42,28 +53,32 @@ export function Figure({
   label,
   value,
   strong,
-  colour,
+  colour = 'text',
 }: {
   label: string;
   value: string;
   strong?: boolean;
   colour?: Colour;
 }) {
+  const palette = usePalette();
+  const labelStyle = strong
+    ? getTextStyle(palette.text, 'body', 'semibold')
+    : getTextStyle(palette.quiet, 'small');
+  const valueStyle = strong
+    ? getTextStyle(palette[colour], 'title')
+    : getTextStyle(palette[colour], 'body', 'semibold');
   return (
     <Row spread wrap>
-      <Text
-        size={strong ? 'body' : 'small'}
-        weight={strong ? 'semibold' : 'regular'}
-        colour={strong ? 'text' : 'quiet'}
-      >
-        {label}
-      </Text>
-      <Text size={strong ? 'title' : 'body'} weight={strong ? 'bold' : 'semibold'} colour={colour}>
-        {value}
-      </Text>
+      <Text style={labelStyle}>{label}</Text>
+      <Text style={valueStyle}>{value}</Text>
     </Row>
   );
 }
+
+const getFactTextStyle = memoizeStyle((colour: string) => ({
+  ...createTextStyle(colour, 'small'),
+  ...FILL_ROW,
+}));
 
 const ONE_LINE = 20;
 const ADDRESS_SLOP = (TOUCH_TARGET - ONE_LINE) / 2;

@@ -1,8 +1,8 @@
-import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { GLYPHS } from '../theme/glyphs';
 import { usePalette } from '../theme/scheme';
-import { getDiscStyle, getFillStyle, getTextColourStyle, memoizeStyle } from '../theme/styles';
+import { getDiscStyle, memoizeStyle } from '../theme/styles';
 import type { IconName } from '../theme/symbols';
 import { PRESSED, tintOf, TOUCH_TARGET, type Colour, type Tone } from '../theme/tokens';
 
@@ -17,14 +17,10 @@ export function Icon({
   colour?: Colour;
 }) {
   // The library's component wraps each glyph in two components, a state and an effect for dynamic
-  // font loading. The font is linked into the app, so a Text with its exported glyph map suffices.
+  // font loading. The font is linked into the app, so a Text suffices.
   return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      style={[getGlyphStyle(size), getTextColourStyle(usePalette()[colour])]}
-    >
-      {String.fromCodePoint(glyphMap[name])}
+    <Text aria-hidden allowFontScaling={false} style={getGlyphStyle(size, usePalette()[colour])}>
+      {GLYPHS[name]}
     </Text>
   );
 }
@@ -39,7 +35,7 @@ export function IconDisc({
   tone?: Tone;
 }) {
   return (
-    <View style={[getDiscStyle(size), getFillStyle(tintOf(usePalette()[tone]))]}>
+    <View style={getDiscStyle(size, tintOf(usePalette()[tone]))}>
       <Icon name={name} size={size / 2} colour={tone} />
     </View>
   );
@@ -76,9 +72,10 @@ export function IconButton({
   );
 }
 
-const getGlyphStyle = memoizeStyle((fontSize: number) => ({
+const getGlyphStyle = memoizeStyle((fontSize: number, color: string) => ({
   fontFamily: 'MaterialDesignIcons',
   fontSize,
+  color,
 }));
 
 const styles = StyleSheet.create({

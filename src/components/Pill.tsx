@@ -1,17 +1,13 @@
+import { Text } from 'react-native';
 import { useTranslator } from '../hooks/useTranslator';
 import { usePalette } from '../theme/scheme';
-import { memoizeStyle } from '../theme/styles';
+import { createTextStyle, memoizeStyle } from '../theme/styles';
 import { STATUS_TONES, type Status } from '../theme/symbols';
 import { RADIUS, SPACE, tintOf, type Tone } from '../theme/tokens';
-import { Text } from './Text';
 
 /** Coloured text on its own tint. It keeps its contrast on a card only. Put it in a row. */
 export function Pill({ label, tone }: { label: string; tone: Tone }) {
-  return (
-    <Text size="caption" weight="semibold" colour={tone} style={getPillStyle(usePalette()[tone])}>
-      {label}
-    </Text>
-  );
+  return <Text style={getPillStyle(usePalette()[tone])}>{label}</Text>;
 }
 
 type EventOnlyStatus = 'draft' | 'open' | 'booking' | 'ended';
@@ -23,6 +19,7 @@ export function StatusPill({ status }: { status: Exclude<Status, EventOnlyStatus
 }
 
 const getPillStyle = memoizeStyle((colour: string) => ({
+  ...createTextStyle(colour, 'caption', 'semibold'),
   paddingHorizontal: SPACE.m,
   paddingVertical: 6,
   borderRadius: RADIUS.card,

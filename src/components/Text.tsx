@@ -1,11 +1,11 @@
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { usePalette } from '../theme/scheme';
-import { getTextColourStyle, memoizeStyle } from '../theme/styles';
-import { FONTS, TYPE, type Colour } from '../theme/tokens';
+import { FILL_ROW, getTextStyle, type TextSize, type TextWeight } from '../theme/styles';
+import type { Colour } from '../theme/tokens';
 
 interface Props extends TextProps {
-  size?: keyof typeof TYPE;
-  weight?: keyof typeof FONTS;
+  size?: TextSize;
+  weight?: TextWeight;
   colour?: Colour;
   centred?: boolean;
   /** Takes the room that is left in a row, and wraps within it. */
@@ -30,9 +30,7 @@ export function Text({
       maxFontSizeMultiplier={size === 'display' ? MAX_DISPLAY_SCALE : undefined}
       {...props}
       style={[
-        getTypeStyle(size),
-        getTextColourStyle(palette[colour]),
-        weight && getFontStyle(FONTS[weight]),
+        getTextStyle(palette[colour], size, weight),
         centred && styles.centred,
         fill && styles.fill,
         style,
@@ -41,13 +39,4 @@ export function Text({
   );
 }
 
-const getTypeStyle = memoizeStyle((size: keyof typeof TYPE) => ({
-  ...TYPE[size],
-  flexShrink: 1,
-  maxWidth: '100%',
-}));
-const getFontStyle = memoizeStyle((fontFamily: string) => ({ fontFamily }));
-const styles = StyleSheet.create({
-  centred: { textAlign: 'center' },
-  fill: { flex: 1, minWidth: 0 },
-});
+const styles = StyleSheet.create({ centred: { textAlign: 'center' }, fill: FILL_ROW });

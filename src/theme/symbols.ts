@@ -1,11 +1,11 @@
-import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
 import type { BidStatus } from '../../domain/model/bids';
 import type { EngagementStatus } from '../../domain/model/engagements';
 import type { EventStatus, Need } from '../../domain/model/events';
 import type { Category, Role } from '../../domain/roles';
+import type { GLYPHS } from './glyphs';
 import type { Tone } from './tokens';
 
-export type IconName = MaterialDesignIconsIconName;
+export type IconName = keyof typeof GLYPHS;
 
 export const CATEGORY_ICONS: Record<Category, IconName> = {
   planning: 'clipboard-check-outline',

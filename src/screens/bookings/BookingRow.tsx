@@ -5,7 +5,7 @@ import { otherSide, partyId, type Engagement, type Side } from '../../../domain/
 import { hasOpenProblem, nextMove } from '../../../domain/workflow';
 import { Avatar } from '../../components/Avatar';
 import { ListCard } from '../../components/Card';
-import { Fact, FoldedAddress } from '../../components/Fact';
+import { Fact, RowAddress } from '../../components/Fact';
 import { Row } from '../../components/Layout';
 import { StatusPill } from '../../components/Pill';
 import { Text } from '../../components/Text';
@@ -35,7 +35,7 @@ export const BookingRow = memo(function BookingRow({
       onPress={() => navigation.navigate('EngagementDetail', { engagementId: id })}
     >
       <Fact icon="calendar-outline">{format.when(event)}</Fact>
-      <FoldedAddress address={event.place.formattedAddress} />
+      <RowAddress address={event.place.formattedAddress} />
       {engagement.reconfirmFrom && side === 'organizer' && (
         <Fact icon="calendar-sync-outline" tone="warning">
           {t('bookings.change.title.organizer')}

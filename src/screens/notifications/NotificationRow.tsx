@@ -1,13 +1,13 @@
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, Text, View } from 'react-native';
 import type { Notification, NotificationType } from '../../../domain/model/notifications';
 import { Card } from '../../components/Card';
 import { IconDisc } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useTranslator } from '../../hooks/useTranslator';
 import { themedStyles } from '../../theme/scheme';
+import { createTextStyle } from '../../theme/styles';
 import type { IconName } from '../../theme/symbols';
 import { PRESSED, type Tone } from '../../theme/tokens';
 import { sentenceOf } from './wording';
@@ -70,13 +70,13 @@ export const NotificationRow = memo(function NotificationRow({ notification, age
         <Row gap="m" top>
           <IconDisc name={icon} tone={tone} />
           <Column gap="xs" fill>
-            <Text weight={read ? 'regular' : 'semibold'}>{sentenceOf(notification, format)}</Text>
-            <Text size="small" colour="quiet">
+            <Text style={read ? styles.readSentence : styles.unreadSentence}>
+              {sentenceOf(notification, format)}
+            </Text>
+            <Text style={styles.subject}>
               {category ? `${eventTitle} · ${t(`common.categories.${category}`)}` : eventTitle}
             </Text>
-            <Text size="caption" colour="quiet">
-              {age}
-            </Text>
+            <Text style={styles.age}>{age}</Text>
           </Column>
           {!read && <View role="img" aria-label={t('notifications.unread')} style={styles.dot} />}
         </Row>
@@ -86,5 +86,9 @@ export const NotificationRow = memo(function NotificationRow({ notification, age
 });
 
 const useStyles = themedStyles(palette => ({
+  readSentence: createTextStyle(palette.text, 'body'),
+  unreadSentence: createTextStyle(palette.text, 'body', 'semibold'),
+  subject: createTextStyle(palette.quiet, 'small'),
+  age: createTextStyle(palette.quiet, 'caption'),
   dot: { width: 10, height: 10, marginTop: 6, borderRadius: 5, backgroundColor: palette.primary },
 }));

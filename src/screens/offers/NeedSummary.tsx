@@ -1,5 +1,6 @@
+import { View } from 'react-native';
 import type { PublishedNeed } from '../../../domain/model/events';
-import { Card, TitleColumn } from '../../components/Card';
+import { Card, getTitleColumnStyle } from '../../components/Card';
 import { Fact } from '../../components/Fact';
 import { IconDisc } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
@@ -18,7 +19,7 @@ export function NeedHeading({ need }: { need: PublishedNeed }) {
     <Column>
       <Row gap="m" wrap>
         <IconDisc name={CATEGORY_ICONS[category]} />
-        <TitleColumn>
+        <View style={getTitleColumnStyle()}>
           <Text role="heading" aria-level={2} size="heading">
             {t(`common.categories.${category}`)}
           </Text>
@@ -27,7 +28,7 @@ export function NeedHeading({ need }: { need: PublishedNeed }) {
               ? t('offers.noCap')
               : t('offers.cap', { cap: format.money(budgetCap, event.currency) })}
           </Text>
-        </TitleColumn>
+        </View>
         {need.status !== 'open' && <StatusPill status={need.status} />}
       </Row>
       {note ? (

@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, Text, View } from 'react-native';
 import type { Listing } from '../../../domain/model/listings';
 import garland from '../../assets/garland.png';
-import { Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
-import { useTranslator } from '../../hooks/useTranslator';
-import { usePalette } from '../../theme/scheme';
-import { getFillStyle, memoizeStyle } from '../../theme/styles';
+import { themedStyles, usePalette } from '../../theme/scheme';
+import { createTextStyle, FILL_ROW, memoizeStyle } from '../../theme/styles';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/tokens';
 import { isOver, type Standing } from './standing';
 
@@ -23,23 +20,23 @@ interface Props {
 
 /** The top of an event's card: bunting and its day, on a colour that the event keeps everywhere. */
 export function Cover({ listing: { title, startAt, place }, standing, children }: Props) {
-  const t = useTranslator();
-  const format = useFormat();
+  const { t, instant } = useFormat();
+  const styles = useStyles();
   const palette = usePalette();
   const hash = [...title].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   const tone = isOver(standing) ? 'quiet' : TONES[hash % TONES.length]!;
   const garlandOffset = GARLAND_OFFSETS[hash % GARLAND_OFFSETS.length]!;
   return (
-    <View style={[styles.cover, getFillStyle(palette[tone])]}>
+    <View style={getCoverStyle(palette[tone])}>
       <Image aria-hidden source={garland} style={getGarlandStyle(garlandOffset)} />
-      <Row style={styles.line}>
-        <Text size="title" colour="onFill" fill>
+      <View style={styles.line}>
+        <Text style={styles.day}>
           {standing === 'ahead'
-            ? format.instant(startAt, 'shortDay', place.timeZone)
+            ? instant(startAt, 'shortDay', place.timeZone)
             : t(`parties.standings.${standing}`)}
         </Text>
         {children}
-      </Row>
+      </View>
     </View>
   );
 }
@@ -51,18 +48,24 @@ const getGarlandStyle = memoizeStyle((offset: number) => ({
   marginLeft: -offset,
 }));
 
-const styles = StyleSheet.create({
-  cover: {
-    marginTop: -SPACE.l,
-    marginHorizontal: -SPACE.l,
-    overflow: 'hidden',
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
+const getCoverStyle = memoizeStyle((backgroundColor: string) => ({
+  marginTop: -SPACE.l,
+  marginHorizontal: -SPACE.l,
+  overflow: 'hidden',
+  borderTopLeftRadius: RADIUS.card,
+  borderTopRightRadius: RADIUS.card,
+  backgroundColor,
+}));
+
+const useStyles = themedStyles(palette => ({
   line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
     minHeight: TOUCH_TARGET,
     marginTop: -SPACE.xs,
     paddingLeft: SPACE.l,
     paddingRight: SPACE.xs,
   },
-});
+  day: { ...createTextStyle(palette.onFill, 'title'), ...FILL_ROW },
+}));

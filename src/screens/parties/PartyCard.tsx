@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { Text } from 'react-native';
 import type { Listing } from '../../../domain/model/listings';
 import { ListCard } from '../../components/Card';
-import { FoldedAddress } from '../../components/Fact';
+import { RowAddress } from '../../components/Fact';
 import { IconButton } from '../../components/Icon';
-import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useTranslator } from '../../hooks/useTranslator';
 import { keepListing } from '../../services/api/listings';
+import { usePalette } from '../../theme/scheme';
+import { getTextStyle } from '../../theme/styles';
 import { Cover } from './Cover';
 import { Distance } from './Distance';
 import { isOver, type Standing } from './standing';
@@ -21,6 +23,7 @@ interface Props {
 export const PartyCard = memo(function PartyCard({ listing, standing }: Props) {
   const navigation = useNavigation();
   const format = useFormat();
+  const palette = usePalette();
   const open = () => {
     if (!isOver(standing)) keepListing(listing);
     navigation.navigate('Party', { eventId: listing.id });
@@ -37,11 +40,11 @@ export const PartyCard = memo(function PartyCard({ listing, standing }: Props) {
       onPress={open}
     >
       {listing.description && !isOver(standing) ? (
-        <Text size="small" numberOfLines={2}>
+        <Text numberOfLines={2} style={getTextStyle(palette.text, 'small')}>
           {listing.description}
         </Text>
       ) : null}
-      <FoldedAddress address={listing.place.formattedAddress} />
+      <RowAddress address={listing.place.formattedAddress} />
       <Distance to={listing.place} />
     </ListCard>
   );

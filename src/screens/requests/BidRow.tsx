@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { Bid } from '../../../domain/model/bids';
 import { ListCard } from '../../components/Card';
-import { Fact, Figure, FoldedAddress } from '../../components/Fact';
+import { Fact, Figure, RowAddress } from '../../components/Fact';
 import { StatusPill } from '../../components/Pill';
 import { useFormat } from '../../hooks/useFormat';
 import { useTranslator } from '../../hooks/useTranslator';
@@ -21,7 +21,7 @@ export const BidRow = memo(function BidRow({ bid }: { bid: Bid }) {
       onPress={() => navigation.navigate('RequestDetail', { needId: bid.needId })}
     >
       <Fact icon="calendar-outline">{format.when(event)}</Fact>
-      <FoldedAddress address={event.place.formattedAddress} />
+      <RowAddress address={event.place.formattedAddress} />
       {status === 'pending' && <SeenFact bid={bid} />}
       {status === 'pending' && bid.changed && (
         <Fact icon="calendar-alert" tone="warning">

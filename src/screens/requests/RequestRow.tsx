@@ -4,7 +4,7 @@ import type { Clash } from '../../../domain/clashes';
 import type { Match } from '../../../domain/model/bids';
 import { ListCard } from '../../components/Card';
 import { Chip } from '../../components/Chips';
-import { Fact, FoldedAddress } from '../../components/Fact';
+import { Fact, RowAddress } from '../../components/Fact';
 import { Row } from '../../components/Layout';
 import { Pill, StatusPill } from '../../components/Pill';
 import { Text } from '../../components/Text';
@@ -39,7 +39,7 @@ export const RequestRow = memo(function RequestRow({ request, clash, onQuickBid 
         </Text>
       ) : null}
       <Fact icon="calendar-outline">{format.when(event)}</Fact>
-      <FoldedAddress address={event.place.formattedAddress} />
+      <RowAddress address={event.place.formattedAddress} />
       <ClashMark clash={clash} />
       <BudgetCap request={request} />
       {request.bidStatus !== 'pending' && (

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { shownStatusOf } from '../../../../domain/eventGroups';
 import { isOngoing } from '../../../../domain/eventStatus';
 import { ListCard } from '../../../components/Card';
-import { Fact, FoldedAddress } from '../../../components/Fact';
+import { Fact, RowAddress } from '../../../components/Fact';
 import { Meter } from '../../../components/Meter';
 import { useFormat } from '../../../hooks/useFormat';
 import { useTranslator } from '../../../hooks/useTranslator';
@@ -26,7 +26,7 @@ export const EventCard = memo(function EventCard({ event }: { event: EventRow })
       }
     >
       <Fact icon="calendar-outline">{format.span(event, event.timeZone)}</Fact>
-      {event.place && <FoldedAddress address={event.place.formattedAddress} />}
+      {event.place && <RowAddress address={event.place.formattedAddress} />}
       {isDraft && (
         <Fact icon="format-list-checks">
           {t('events.list.needCount', { count: event.openNeedCount })}
