@@ -32,10 +32,12 @@ addEventListener('pagehide', ({ persisted }) => {
 });
 parent.postMessage('loaded');
 
-const App = createApp(localServices(connection, browserDevice, isDenied));
-// A phone knows its safe area at launch. Without one, the app would wait for a measurement.
-export const element = (
-  <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-    <App />
-  </SafeAreaInsetsContext>
-);
+export function createAppElement(device = browserDevice) {
+  const App = createApp(localServices(connection, device, isDenied));
+  // A phone knows its safe area at launch. Without one, the app would wait for a measurement.
+  return (
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+      <App />
+    </SafeAreaInsetsContext>
+  );
+}

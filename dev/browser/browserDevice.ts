@@ -20,6 +20,7 @@ function readPhoto(file: File): Promise<PickedPhoto> {
 }
 
 export const browserDevice: Device = {
+  hasAddressBar: true,
   PinMap: BrowserMap,
   ClockPicker: BrowserClockPicker,
 

@@ -10,8 +10,8 @@ window.requestIdleCallback &&= callback =>
   requestIdleCallback(callback, { timeout: IDLE_TIMEOUT_MS });
 
 // A wide window gets the dev panel, with this same page inside it at the size of a phone.
-const page =
+const pageElement =
   window === top && innerWidth >= WIDE_WINDOW
-    ? import('./panel/Workbench')
-    : import('./browserApp');
-void page.then(({ element }) => createRoot(document.getElementById('root')!).render(element));
+    ? import('./panel/Workbench').then(({ element }) => element)
+    : import('./browserApp').then(({ createAppElement }) => createAppElement());
+void pageElement.then(element => createRoot(document.getElementById('root')!).render(element));

@@ -7,6 +7,7 @@ import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary';
 import { Waiting } from '../components/Waiting';
 import { useLive } from '../hooks/useLive';
 import { MeContext } from '../hooks/useMe';
+import { useServices } from '../hooks/useServices';
 import { useTranslator } from '../hooks/useTranslator';
 import { useLanguageInStep } from '../screens/account/language';
 import { userById } from '../services/api/users';
@@ -17,7 +18,7 @@ import { useScheme } from '../theme/scheme';
 import { FONTS, TYPE } from '../theme/tokens';
 import { screensFor, stageOf } from './access';
 import { useLinkListener } from './incomingLinks';
-import { linking } from './linking';
+import { LINK_CONFIG } from './linking';
 import type { ScreenName, StackParams } from './params';
 import { RoleTabs } from './RoleTabs';
 import { ROUTES } from './routes';
@@ -35,6 +36,12 @@ export function RootStack() {
   const t = useTranslator();
   const scheme = useScheme();
   const theme = useMemo(() => navigationTheme(scheme), [scheme]);
+  // incomingLinks.ts handles a phone's links. React Navigation drops those that arrive before sign-in.
+  const { hasAddressBar } = useServices().device;
+  const linking = useMemo(
+    () => ({ enabled: hasAddressBar, prefixes: [], config: LINK_CONFIG }),
+    [hasAddressBar],
+  );
   const accountId = useSession(state => state.accountId);
   const signingUp = useSignUpForm(state => state.open);
   // The listener attaches after sign-up has written the account, so the two do not race.

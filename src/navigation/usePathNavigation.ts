@@ -8,10 +8,10 @@ import { useMemo } from 'react';
 import { shallow } from 'zustand/shallow';
 import { useMe } from '../hooks/useMe';
 import { tabsFor } from './access';
-import { linking } from './linking';
+import { LINK_CONFIG } from './linking';
 
 function findRoute(path: string) {
-  const state = getStateFromPath(path, linking.config);
+  const state = getStateFromPath(path, LINK_CONFIG);
   return state && findFocusedRoute(state);
 }
 

@@ -33,6 +33,8 @@ export type Shared = { title: string } & (
 
 /** What the app needs from the phone. Refused access is thrown as a `Refused`. */
 export interface Device {
+  /** Whether the navigation state is synchronized with a URL. A phone only receives links. */
+  hasAddressBar: boolean;
   /** Fills its parent. */
   PinMap: ComponentType<PinMapProps>;
   /** Shown while it is mounted. */

@@ -8,6 +8,7 @@ import { SystemClockPicker } from './SystemClockPicker';
 
 /** Each adapter sits behind a function, so Metro's inline requires load its library on first use. */
 export const phoneDevice: Device = {
+  hasAddressBar: false,
   PinMap: props => <MapboxPinMap {...props} />,
   ClockPicker: props => <SystemClockPicker {...props} />,
   pickPhotos: limit => pickPhotos(limit),
