@@ -12,6 +12,7 @@ import { useAction } from '../../hooks/useAction';
 import { useMe } from '../../hooks/useMe';
 import { setPaused } from '../../services/api/providerSettings';
 import { NeedsYourAction } from '../todo/NeedsYourAction';
+import { useTasks } from '../todo/useTasks';
 import { ProvidersOnly } from './ProvidersOnly';
 import { RequestRow } from './RequestRow';
 import { QuickBidSheet } from './templates/QuickBidSheet';
@@ -30,6 +31,7 @@ function MatchedRequests() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isHome = isProvider(useMe().role);
+  const todo = useTasks({ isEnabled: isHome });
   const { requests, filters, paused } = useRequests();
   const { templates, getClash } = useWorkload();
   const [quickBidId, setQuickBidId] = useState<string | null>(null);
@@ -58,12 +60,12 @@ function MatchedRequests() {
   return (
     <Screen fixed>
       <PagedList
-        rowsPerScreen={3}
+        rowsPerScreen={todo.tasks.length > 0 ? 2 : 3}
         list={requests}
         blank={blank}
         header={
           <>
-            {isHome && <NeedsYourAction />}
+            <NeedsYourAction {...todo} />
             {paused && <PausedNotice />}
             <ChipGroup scrolls label={t('requests.filter')} {...filters} />
           </>

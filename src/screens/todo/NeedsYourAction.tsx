@@ -6,14 +6,18 @@ import { Row } from '../../components/Layout';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { useFormat } from '../../hooks/useFormat';
 import { SPACE } from '../../theme/tokens';
-import { useTasks } from './useTasks';
+import type { useTasks } from './useTasks';
 
 /** Heads Home with what waits on the reader across events. It shows nothing when nothing does. */
-export function NeedsYourAction() {
+export function NeedsYourAction({
+  tasks,
+  showMore,
+  showMoreRefusal,
+  showFewer,
+}: ReturnType<typeof useTasks>) {
   const { t } = useTranslation();
   const follow = useLinkTo();
   const format = useFormat();
-  const { tasks, showMore, showMoreRefusal, showFewer } = useTasks();
   if (tasks.length === 0) return null;
   return (
     <MenuGroup caption={t('todo.title')}>

@@ -14,11 +14,12 @@ import { SHOW_MORE_FACTOR, SHOWN_FOLDED } from './taskLimits';
 import { createBidTask, createOffersTask, createRevisionTask, createStepTasks } from './tasks';
 import { createTaskSearch, useTaskList } from './useTaskList';
 
-/** The most urgent tasks of the signed-in user. */
-export function useTasks() {
-  const { id, role, hasProviderProfile: bids } = useMe();
+/** The most urgent tasks of the signed-in user. Without `isEnabled` it reads and returns none. */
+export function useTasks({ isEnabled = true } = {}) {
+  const { id, role, hasProviderProfile } = useMe();
   const format = useFormat();
-  const organizes = isOrganizer(role);
+  const bids = isEnabled && hasProviderProfile;
+  const organizes = isEnabled && isOrganizer(role);
   const [shownCount, setShownCount] = useState(SHOWN_FOLDED);
 
   let search = createTaskSearch(shownCount);

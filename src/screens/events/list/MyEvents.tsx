@@ -11,6 +11,7 @@ import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { useMe } from '../../../hooks/useMe';
 import { NeedsYourAction } from '../../todo/NeedsYourAction';
+import { useTasks } from '../../todo/useTasks';
 import { ClientFilter, type Client } from './ClientFilter';
 import { EventCard } from './EventCard';
 import type { EventRow } from './eventRows';
@@ -24,6 +25,7 @@ export function MyEvents() {
   const [group, setGroup] = useState<EventGroup | null>(null);
   const [client, setClient] = useState<Client | null>(null);
   const { list, countOf, parcels, hasEvents } = useMyEvents(group, client?.clientKey ?? null);
+  const todo = useTasks();
   const create = { label: t('events.newEvent'), onPress: () => navigation.navigate('EventEditor') };
   const isNewcomer = !hasEvents && list.data !== undefined;
   // The empty state has its own button, so a footer shown while loading could vanish during a tap.
@@ -41,7 +43,7 @@ export function MyEvents() {
       {parcels.map(parcel => (
         <RefusedDraft key={parcel.requestId} parcel={parcel} />
       ))}
-      <NeedsYourAction />
+      <NeedsYourAction {...todo} />
       {hasEvents && role === 'planner' && <ClientFilter value={client} onChange={setClient} />}
       {hasEvents && (
         <ChipGroup
@@ -74,7 +76,7 @@ export function MyEvents() {
   return (
     <Screen fixed footer={hasFooter && <Button icon="plus" {...create} />}>
       <PagedList
-        rowsPerScreen={3}
+        rowsPerScreen={todo.tasks.length > 1 ? 2 : 3}
         list={list}
         header={header}
         blank={blank}
