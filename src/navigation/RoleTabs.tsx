@@ -14,7 +14,8 @@ import { tabsFor } from './access';
 import { Bell } from './Bell';
 import { useLinkNavigation } from './incomingLinks';
 import type { TabName } from './params';
-import { ROUTES } from './routes';
+import { RouteScreen } from './RouteScreen';
+import { SCREEN_TITLES } from './screenTitles';
 
 const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
 const BAR_HEIGHT = 58;
@@ -63,14 +64,13 @@ export function RoleTabs() {
     >
       {tabsFor(role).map((name, index) => {
         const [label, focusedIcon, restingIcon] = (index > 0 && LOOKS[name]) || HOME;
-        const route = ROUTES[name];
         return (
           <Tabs.Screen
             key={name}
             name={name}
-            getComponent={route.screen}
+            component={RouteScreen}
             options={{
-              title: t(route.title),
+              title: t(SCREEN_TITLES[name]),
               tabBarLabel: t(label),
               tabBarBadge: name === 'Messages' ? unread.threads : undefined,
               tabBarIcon: ({ focused }) => (

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ComponentType } from 'react';
+import { useMemo } from 'react';
 import { Platform } from 'react-native';
 import { Screen } from '../components/Screen';
 import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary';
@@ -21,7 +21,8 @@ import { useLinkListener } from './incomingLinks';
 import { LINK_CONFIG } from './linking';
 import type { ScreenName, StackParams } from './params';
 import { RoleTabs } from './RoleTabs';
-import { ROUTES } from './routes';
+import { RouteScreen } from './RouteScreen';
+import { SCREEN_TITLES } from './screenTitles';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -83,8 +84,8 @@ export function RootStack() {
               key={name}
               name={name}
               navigationKey={stage}
-              getComponent={ROUTES[name].screen as () => ComponentType}
-              options={() => ({ title: t(ROUTES[name].title), headerShown: name !== 'Welcome' })}
+              component={RouteScreen}
+              options={() => ({ title: t(SCREEN_TITLES[name]), headerShown: name !== 'Welcome' })}
             />
           ))}
         </Stack.Navigator>

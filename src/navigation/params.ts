@@ -1,8 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
 import type { EventPlan } from '../../domain/actions/events';
-import type { TextKey } from '../i18n';
 
 export type TabName =
   'MyEvents' | 'Requests' | 'Parties' | 'Interested' | 'Bookings' | 'Messages' | 'MyProfile';
@@ -47,18 +45,6 @@ export type StackParams = {
 
 export type ScreenName = Exclude<keyof StackParams, 'Tabs'>;
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<StackParams, Name>;
-
-interface Route<Props> {
-  title: TextKey;
-  /** A function, so that Metro's inline requires load the screen on first use. */
-  screen(): ComponentType<Props>;
-}
-
-export type RouteTable = { [Name in ScreenName]: Route<ScreenProps<Name>> } & Record<
-  TabName,
-  Route<object>
->;
-export type AreaRoutes = Partial<RouteTable>;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types here.

@@ -1,6 +1,6 @@
 import { act, waitFor, within } from '@testing-library/react-native';
 import { seededEmail } from '../../dev/logins';
-import { ROUTES } from '../../src/navigation/routes';
+import { SCREEN_TITLES } from '../../src/navigation/screenTitles';
 import {
   expectText,
   findScreen,
@@ -115,7 +115,7 @@ function findUnwrappedStrings(node, hostType) {
 
 test('every route has a test case', () => {
   const testedNames = ACCOUNTS.flatMap(({ screens }) => screens.map(({ name }) => name));
-  expect(testedNames.sort()).toEqual(Object.keys(ROUTES).sort());
+  expect(testedNames.sort()).toEqual(Object.keys(SCREEN_TITLES).sort());
 });
 
 describe.each(ACCOUNTS)('for $name', ({ email, screens }) => {
