@@ -195,11 +195,15 @@ export interface OfferedMove<Name extends Move = Move> {
   heldBy: keyof typeof HOLDS | null;
 }
 
+const MOVE_NAMES = Object.keys(WORKFLOW) as Move[];
+
 export function movesFor(engagement: Engagement, side: Side, now: number): OfferedMove[] {
-  return (Object.keys(WORKFLOW) as Move[]).flatMap(move => {
+  const moves: OfferedMove[] = [];
+  for (const move of MOVE_NAMES) {
     const heldBy = refusalOfMove(engagement, move, side, now);
-    return heldBy === 'wrong_side' || heldBy === 'wrong_step' ? [] : [{ move, heldBy }];
-  });
+    if (heldBy !== 'wrong_side' && heldBy !== 'wrong_step') moves.push({ move, heldBy });
+  }
+  return moves;
 }
 
 /** The one action that fits this side now. */

@@ -7,19 +7,15 @@ import { Icon } from './Icon';
 
 const TEXT_SIZES = { 32: 'caption', 48: 'heading', 60: 'title', 96: 'display' } as const;
 
-function initialsOf(name: string): string {
-  const initials = name.split(/\s+/).map(word => [...word][0] ?? '');
-  return initials
-    .filter(initial => !/[&+\-–"'(<]/.test(initial))
-    .slice(0, 2)
-    .join('')
-    .toUpperCase();
-}
+/** The first character of a word, unless it is punctuation. */
+const INITIAL = /(?<=^|\s)[^\s&+\-–"'(<]/gu;
+
+const getInitials = (name: string) => (name.match(INITIAL) ?? []).slice(0, 2).join('').toUpperCase();
 
 /** The initials lie under the photo, so they show while it loads and when it cannot. */
 export function Avatar({ person, size = 48 }: { person: Person; size?: keyof typeof TEXT_SIZES }) {
   const palette = usePalette();
-  const initials = person.deleted ? '' : initialsOf(person.displayName);
+  const initials = person.deleted ? '' : getInitials(person.displayName);
   return (
     <View aria-hidden style={getDiscStyle(size, palette.secondary)}>
       {initials ? (

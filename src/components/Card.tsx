@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { PixelRatio, Pressable, Text as NativeText, View, type ViewProps } from 'react-native';
 import { themedStyles } from '../theme/scheme';
 import { createTextStyle, memoizeStyle } from '../theme/styles';
-import { PRESSED, RADIUS, SPACE, TOUCH_TARGET } from '../theme/tokens';
+import { PRESSED, RADIUS, SPACE, TOUCH_TARGET, type Palette } from '../theme/tokens';
 import { Row } from './Layout';
 import { Text } from './Text';
 
@@ -74,7 +74,7 @@ export function ListCard({
       accessible={false}
       tabIndex={-1}
       onPress={onPress}
-      style={({ pressed }) => [styles.card, styles.row, pressed && PRESSED]}
+      style={({ pressed }) => [styles.row, pressed && PRESSED]}
     >
       {cover}
       <Pressable
@@ -100,15 +100,17 @@ export function ListCard({
   );
 }
 
+const createCardStyle = (palette: Palette, gap: number) => ({
+  backgroundColor: palette.card,
+  borderRadius: RADIUS.card,
+  padding: SPACE.l,
+  gap,
+  boxShadow: `0 1px 3px ${palette.shadow}`,
+});
+
 const useStyles = themedStyles(palette => ({
-  card: {
-    backgroundColor: palette.card,
-    borderRadius: RADIUS.card,
-    padding: SPACE.l,
-    gap: SPACE.m,
-    boxShadow: `0 1px 3px ${palette.shadow}`,
-  },
-  row: { gap: SPACE.s },
+  card: createCardStyle(palette, SPACE.m),
+  row: createCardStyle(palette, SPACE.s),
   head: {
     flexDirection: 'row',
     flexWrap: 'wrap',
