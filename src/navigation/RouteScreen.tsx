@@ -1,31 +1,26 @@
 import { createElement, useEffect, type ComponentType } from 'react';
 import { create } from 'zustand';
 import { useHasFirstFrame } from '../hooks/useFirstFrame';
-import * as homeScreens from './homeScreens';
-import type { ScreenName, ScreenProps, TabName } from './params';
-
-type Screens = { [Name in ScreenName]: ComponentType<ScreenProps<Name>> } & Record<
-  TabName,
-  ComponentType
->;
+import { HOME_SCREENS } from './homeScreens';
+import type { ScreenTable } from './params';
 
 interface Props {
-  route: { name: keyof Screens };
+  route: { name: keyof ScreenTable };
 }
 
-const useLoadedScreens = create<{ screens: Partial<Screens> }>(() => ({ screens: homeScreens }));
+const useLoadedScreens = create<Partial<ScreenTable>>(() => HOME_SCREENS);
 
 async function loadAllScreens() {
-  const screens: Screens = await import('./allScreens');
-  useLoadedScreens.setState({ screens });
+  const { ALL_SCREENS } = await import('./allScreens');
+  useLoadedScreens.setState(ALL_SCREENS);
 }
 
 /** Renders the screen of `route`. A launch loads only the Home screens before its first frame. */
 export function RouteScreen(props: Props) {
-  const Screen = useLoadedScreens(({ screens }) => screens[props.route.name]);
-  const needsAllScreens = useHasFirstFrame() || !Screen;
+  const getScreen = useLoadedScreens(screens => screens[props.route.name]);
+  const needsAllScreens = useHasFirstFrame() || !getScreen;
   useEffect(() => {
     if (needsAllScreens) void loadAllScreens();
   }, [needsAllScreens]);
-  return Screen && createElement(Screen as ComponentType<Props>, props);
+  return getScreen && createElement(getScreen() as ComponentType<Props>, props);
 }

@@ -1,37 +1,76 @@
-// Metro's inline requires evaluate a screen's module when its export is first read.
-export * from './homeScreens';
-export { About } from '../screens/account/About';
-export { AccountClosed } from '../screens/account/AccountClosed';
-export { BlockedPeople } from '../screens/account/BlockedPeople';
-export { ChangePassword } from '../screens/account/ChangePassword';
-export { DeleteAccount } from '../screens/account/DeleteAccount';
-export { EditProfile } from '../screens/account/EditProfile';
-export { ProfileSetup } from '../screens/account/ProfileSetup';
-export { Settings } from '../screens/account/Settings';
-export { VerifyPhone } from '../screens/account/VerifyPhone';
-export { Assistant } from '../screens/assistant/Assistant';
-export { ForgotPassword } from '../screens/auth/ForgotPassword';
-export { SignIn } from '../screens/auth/SignIn';
-export { SignUp } from '../screens/auth/SignUp';
-export { Welcome } from '../screens/auth/Welcome';
-export { Bookings } from '../screens/bookings/Bookings';
-export { EngagementDetail } from '../screens/bookings/EngagementDetail';
-export { Chat } from '../screens/chat/Chat';
-export { Messages } from '../screens/chat/Messages';
-export { EventDetail } from '../screens/events/detail/EventDetail';
-export { EventEditor } from '../screens/events/editor/EventEditor';
-export { Notifications } from '../screens/notifications/Notifications';
-export { Lineup } from '../screens/offers/lineup/Lineup';
-export { Offers } from '../screens/offers/Offers';
-export { SideBySide } from '../screens/offers/sideBySide/SideBySide';
-export { Interested } from '../screens/parties/Interested';
-export { Party } from '../screens/parties/Party';
-export { Earnings } from '../screens/payments/Earnings';
-export { EventMoney } from '../screens/payments/EventMoney';
-export { Payment } from '../screens/payments/Payment';
-export { LocationPicker } from '../screens/places/LocationPicker';
-export { MyProfile } from '../screens/profiles/MyProfile';
-export { Profile } from '../screens/profiles/Profile';
-export { Calendar } from '../screens/requests/calendar/Calendar';
-export { RequestDetail } from '../screens/requests/RequestDetail';
-export { BidTemplates } from '../screens/requests/templates/BidTemplates';
+import { About } from '../screens/account/About';
+import { AccountClosed } from '../screens/account/AccountClosed';
+import { BlockedPeople } from '../screens/account/BlockedPeople';
+import { ChangePassword } from '../screens/account/ChangePassword';
+import { DeleteAccount } from '../screens/account/DeleteAccount';
+import { EditProfile } from '../screens/account/EditProfile';
+import { ProfileSetup } from '../screens/account/ProfileSetup';
+import { Settings } from '../screens/account/Settings';
+import { VerifyPhone } from '../screens/account/VerifyPhone';
+import { Assistant } from '../screens/assistant/Assistant';
+import { ForgotPassword } from '../screens/auth/ForgotPassword';
+import { SignIn } from '../screens/auth/SignIn';
+import { SignUp } from '../screens/auth/SignUp';
+import { Welcome } from '../screens/auth/Welcome';
+import { Bookings } from '../screens/bookings/Bookings';
+import { EngagementDetail } from '../screens/bookings/EngagementDetail';
+import { Chat } from '../screens/chat/Chat';
+import { Messages } from '../screens/chat/Messages';
+import { EventDetail } from '../screens/events/detail/EventDetail';
+import { EventEditor } from '../screens/events/editor/EventEditor';
+import { Notifications } from '../screens/notifications/Notifications';
+import { Lineup } from '../screens/offers/lineup/Lineup';
+import { Offers } from '../screens/offers/Offers';
+import { SideBySide } from '../screens/offers/sideBySide/SideBySide';
+import { Interested } from '../screens/parties/Interested';
+import { Party } from '../screens/parties/Party';
+import { Earnings } from '../screens/payments/Earnings';
+import { EventMoney } from '../screens/payments/EventMoney';
+import { Payment } from '../screens/payments/Payment';
+import { LocationPicker } from '../screens/places/LocationPicker';
+import { MyProfile } from '../screens/profiles/MyProfile';
+import { Profile } from '../screens/profiles/Profile';
+import { Calendar } from '../screens/requests/calendar/Calendar';
+import { RequestDetail } from '../screens/requests/RequestDetail';
+import { BidTemplates } from '../screens/requests/templates/BidTemplates';
+import { HOME_SCREENS } from './homeScreens';
+import type { ScreenTable } from './params';
+
+export const ALL_SCREENS: ScreenTable = {
+  ...HOME_SCREENS,
+  About: () => About,
+  AccountClosed: () => AccountClosed,
+  Assistant: () => Assistant,
+  BidTemplates: () => BidTemplates,
+  BlockedPeople: () => BlockedPeople,
+  Bookings: () => Bookings,
+  Calendar: () => Calendar,
+  ChangePassword: () => ChangePassword,
+  Chat: () => Chat,
+  DeleteAccount: () => DeleteAccount,
+  Earnings: () => Earnings,
+  EditProfile: () => EditProfile,
+  EngagementDetail: () => EngagementDetail,
+  EventDetail: () => EventDetail,
+  EventEditor: () => EventEditor,
+  EventMoney: () => EventMoney,
+  ForgotPassword: () => ForgotPassword,
+  Interested: () => Interested,
+  Lineup: () => Lineup,
+  LocationPicker: () => LocationPicker,
+  Messages: () => Messages,
+  MyProfile: () => MyProfile,
+  Notifications: () => Notifications,
+  Offers: () => Offers,
+  Party: () => Party,
+  Payment: () => Payment,
+  Profile: () => Profile,
+  ProfileSetup: () => ProfileSetup,
+  RequestDetail: () => RequestDetail,
+  Settings: () => Settings,
+  SideBySide: () => SideBySide,
+  SignIn: () => SignIn,
+  SignUp: () => SignUp,
+  VerifyPhone: () => VerifyPhone,
+  Welcome: () => Welcome,
+};

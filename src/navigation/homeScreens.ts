@@ -1,3 +1,9 @@
-export { MyEvents } from '../screens/events/list/MyEvents';
-export { Parties } from '../screens/parties/Parties';
-export { Requests } from '../screens/requests/Requests';
+import { MyEvents } from '../screens/events/list/MyEvents';
+import { Parties } from '../screens/parties/Parties';
+import { Requests } from '../screens/requests/Requests';
+
+export const HOME_SCREENS = {
+  MyEvents: () => MyEvents,
+  Parties: () => Parties,
+  Requests: () => Requests,
+};

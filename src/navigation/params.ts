@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
 import type { EventPlan } from '../../domain/actions/events';
 
 export type TabName =
@@ -45,6 +46,12 @@ export type StackParams = {
 
 export type ScreenName = Exclude<keyof StackParams, 'Tabs'>;
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<StackParams, Name>;
+
+/** Each entry is a function, so that Metro's inline requires load the screen on first use. */
+export type ScreenTable = { [Name in ScreenName]: () => ComponentType<ScreenProps<Name>> } & Record<
+  TabName,
+  () => ComponentType
+>;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types here.
