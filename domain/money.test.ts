@@ -86,3 +86,7 @@ test('totals keep currencies apart', () => {
   const eur = { amount: 7, currency: 'EUR' };
   expect(totalsOf([usd(1), eur, usd(2)])).toEqual([usd(3), eur]);
 });
+
+test('negative zero is formatted without a sign', () => {
+  expect(formatMoney(-0, 'GBP', 'en-GB')).toBe('£0.00');
+});

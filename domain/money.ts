@@ -62,8 +62,9 @@ function getMoneyFormat(currency: string, locale: string): Intl.NumberFormat {
 }
 
 export function formatMoney(minor: number, currency: string, locale: string): string {
+  // -0 has the cache key of 0, so it must not be formatted with a sign.
   return getIntlResult(`${locale} ${currency} ${minor}`, () =>
-    getMoneyFormat(currency, locale).format(minor / 10 ** currencyFacts(currency).decimals),
+    getMoneyFormat(currency, locale).format((minor || 0) / 10 ** currencyFacts(currency).decimals),
   );
 }
 

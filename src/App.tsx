@@ -3,10 +3,11 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ToastHost } from './components/ToastHost';
 import { FirstFrameContext, useFirstFrameStatus } from './hooks/useFirstFrame';
 import { ServicesContext } from './hooks/useServices';
+import { useLinkListener } from './navigation/incomingLinks';
 import { RootStack } from './navigation/RootStack';
 import { connect } from './services/api/connection';
 import type { Services } from './services/Services';
-import { saveIntlResultsOnExit } from './services/storage/intlResults';
+import { saveIntlResultsInBackground } from './services/storage/intlResults';
 import { followNetwork } from './store/followNetwork';
 import { loadStoredState } from './store/loadStoredState';
 import { OnlineContext, useNetwork } from './store/network';
@@ -33,11 +34,12 @@ export function createApp(services: Services): ComponentType {
 function App({ services }: { services: Services }) {
   useEffect(() => followNetwork(), []);
   useEffect(() => flushOutboxOnReconnect(), []);
+  useLinkListener();
 
   const firstFrameStatus = useFirstFrameStatus();
   const hasFirstFrame = firstFrameStatus !== 'pending';
   useEffect(() => (hasFirstFrame ? followSignIn() : undefined), [hasFirstFrame]);
-  useEffect(() => (hasFirstFrame ? saveIntlResultsOnExit() : undefined), [hasFirstFrame]);
+  useEffect(() => (hasFirstFrame ? saveIntlResultsInBackground() : undefined), [hasFirstFrame]);
 
   const appearance = usePreferences(state => state.appearance);
   useEffect(() => services.device.setAppearance(appearance), [services, appearance]);

@@ -1,5 +1,6 @@
 import { createApp } from './App';
 import { MISSING_SETTINGS, SETTINGS } from './config/settings';
+import { SCREENS } from './navigation/screens';
 import { MissingSettings } from './screens/setup/MissingSettings';
 import { createConnection, initializeClients } from './services/api/connection';
 import { phonePersistence } from './services/api/phonePersistence';
@@ -14,6 +15,7 @@ export function createReleaseApp() {
       initializeClients({ apiKey, projectId }, phonePersistence()),
     ),
     device: phoneDevice,
+    screens: SCREENS,
     operator: {
       termsUrl: SETTINGS.TERMS_URL,
       privacyUrl: SETTINGS.PRIVACY_URL,

@@ -1,18 +1,16 @@
-import type { Connection } from '../../src/services/api/connection';
-import type { Device } from '../../src/services/Device';
 import type { Services } from '../../src/services/Services';
 import { LocalPaymentSheet } from './localPaymentSheet';
 import { localPush } from './localPush';
 
 /** What both dev entry points hand to the app. */
 export function localServices(
-  connection: Connection,
-  device: Device,
+  { connection, device, screens }: Pick<Services, 'connection' | 'device' | 'screens'>,
   isDenied: Parameters<typeof localPush>[1] = () => false,
 ): Services {
   return {
     connection,
     device,
+    screens,
     PaymentSheet: LocalPaymentSheet,
     push: localPush(connection, isDenied),
     operator: {

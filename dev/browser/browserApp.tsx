@@ -9,6 +9,7 @@ import { localServices } from '../app/localServices';
 import { PASSWORD } from '../logins';
 import { portsFrom } from '../stack/ports';
 import { browserDevice } from './browserDevice';
+import { LAZY_SCREENS } from './lazyScreens';
 import { isDenied } from './permissions';
 
 // In Chromium, NetInfo listens only for a change in the kind of connection.
@@ -33,7 +34,7 @@ addEventListener('pagehide', ({ persisted }) => {
 parent.postMessage('loaded');
 
 export function createAppElement(device = browserDevice) {
-  const App = createApp(localServices(connection, device, isDenied));
+  const App = createApp(localServices({ connection, device, screens: LAZY_SCREENS }, isDenied));
   // A phone knows its safe area at launch. Without one, the app would wait for a measurement.
   return (
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>

@@ -3,6 +3,7 @@ import { AppRegistry, NativeModules } from 'react-native';
 import { name } from '../../app.json';
 import { createApp } from '../../src/App';
 import { SETTINGS } from '../../src/config/settings';
+import { SCREENS } from '../../src/navigation/screens';
 import { phonePersistence } from '../../src/services/api/phonePersistence';
 import { phoneDevice } from '../../src/services/phone/phoneDevice';
 import { createEmulatorConnection } from '../app/emulatorConnection';
@@ -18,7 +19,11 @@ const connection = createEmulatorConnection(
   phonePersistence,
 );
 const PinMap = SETTINGS.MAPBOX_ACCESS_TOKEN ? phoneDevice.PinMap : MissingTokenNotice;
-const services = localServices(connection, { ...phoneDevice, PinMap });
+const services = localServices({
+  connection,
+  device: { ...phoneDevice, PinMap },
+  screens: SCREENS,
+});
 
 export const createDebugApp = () => createApp(services);
 

@@ -10,7 +10,8 @@ const TEXT_SIZES = { 32: 'caption', 48: 'heading', 60: 'title', 96: 'display' } 
 /** The first character of a word, unless it is punctuation. */
 const INITIAL = /(?<=^|\s)[^\s&+\-–"'(<]/gu;
 
-const getInitials = (name: string) => (name.match(INITIAL) ?? []).slice(0, 2).join('').toUpperCase();
+const getInitials = (name: string) =>
+  (name.match(INITIAL) ?? []).slice(0, 2).join('').toUpperCase();
 
 /** The initials lie under the photo, so they show while it loads and when it cannot. */
 export function Avatar({ person, size = 48 }: { person: Person; size?: keyof typeof TEXT_SIZES }) {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { PixelRatio, Pressable, StyleSheet, Text, View } from 'react-native';
 import { usePalette } from '../theme/scheme';
 import { createTextStyle, FILL_ROW, getTextStyle, memoizeStyle } from '../theme/styles';
 import type { IconName } from '../theme/symbols';
@@ -17,12 +17,13 @@ export function Fact({ icon, tone, children }: { icon: IconName; tone?: Tone; ch
   );
 }
 
-/** About two lines of a card on a small phone. */
-const MAX_UNFOLDED_LENGTH = 60;
+/** About two lines of a card on a small phone, at the default text size. */
+const MAX_UNTRUNCATED_LENGTH = 60;
 
 /** An address in a list row. A short one is not a button, so a tap on it opens the row. */
 export function RowAddress({ address }: { address: string }) {
-  if (address.length > MAX_UNFOLDED_LENGTH) return <FoldedAddress address={address} />;
+  if (address.length > MAX_UNTRUNCATED_LENGTH / PixelRatio.getFontScale())
+    return <FoldedAddress address={address} />;
   return <Fact icon="map-marker-outline">{address}</Fact>;
 }
 

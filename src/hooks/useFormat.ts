@@ -9,13 +9,13 @@ import { getDeviceTimeZone, getLocale } from '../i18n/locale';
 import { getTranslator } from '../i18n/translator';
 import { useLanguage } from './useLanguage';
 
-/** The formatter rounds to one decimal. */
+/** The formatter rounds to one decimal, and treats -0 as 0. */
 function createNumberFormatter(locale: string, minimumFractionDigits: 0 | 1) {
   let format: Intl.NumberFormat | undefined;
   return (value: number) =>
     getIntlResult(`${locale} number ${minimumFractionDigits} ${value}`, () => {
       format ??= new Intl.NumberFormat(locale, { minimumFractionDigits, maximumFractionDigits: 1 });
-      return format.format(value);
+      return format.format(value || 0);
     });
 }
 

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary';
 import { useMe } from '../hooks/useMe';
+import { useServices } from '../hooks/useServices';
 import { useTranslator } from '../hooks/useTranslator';
 import { useUnread } from '../hooks/useUnread';
 import type { TextKey } from '../i18n';
@@ -14,7 +15,6 @@ import { tabsFor } from './access';
 import { Bell } from './Bell';
 import { useLinkNavigation } from './incomingLinks';
 import type { TabName } from './params';
-import { RouteScreen } from './RouteScreen';
 import { SCREEN_TITLES } from './screenTitles';
 
 const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
@@ -33,6 +33,7 @@ const LOOKS: Partial<Record<TabName, Look>> = {
 export function RoleTabs() {
   const t = useTranslator();
   const { role } = useMe();
+  const { screens } = useServices();
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   const unread = useUnread();
@@ -68,7 +69,7 @@ export function RoleTabs() {
           <Tabs.Screen
             key={name}
             name={name}
-            component={RouteScreen}
+            getComponent={screens[name]}
             options={{
               title: t(SCREEN_TITLES[name]),
               tabBarLabel: t(label),

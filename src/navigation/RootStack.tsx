@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, type ComponentType } from 'react';
 import { Platform } from 'react-native';
 import { Screen } from '../components/Screen';
 import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary';
@@ -17,11 +17,9 @@ import { navigationTheme } from '../theme/navigationTheme';
 import { useScheme } from '../theme/scheme';
 import { FONTS, TYPE } from '../theme/tokens';
 import { screensFor, stageOf } from './access';
-import { useLinkListener } from './incomingLinks';
 import { LINK_CONFIG } from './linking';
 import type { ScreenName, StackParams } from './params';
 import { RoleTabs } from './RoleTabs';
-import { RouteScreen } from './RouteScreen';
 import { SCREEN_TITLES } from './screenTitles';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -35,13 +33,13 @@ const HEADER_TITLE_STYLE = {
 
 export function RootStack() {
   const t = useTranslator();
+  const { device, screens } = useServices();
   const scheme = useScheme();
   const theme = useMemo(() => navigationTheme(scheme), [scheme]);
   // incomingLinks.ts handles a phone's links. React Navigation drops those that arrive before sign-in.
-  const { hasAddressBar } = useServices().device;
   const linking = useMemo(
-    () => ({ enabled: hasAddressBar, prefixes: [], config: LINK_CONFIG }),
-    [hasAddressBar],
+    () => ({ enabled: device.hasAddressBar, prefixes: [], config: LINK_CONFIG }),
+    [device],
   );
   const accountId = useSession(state => state.accountId);
   const signingUp = useSignUpForm(state => state.open);
@@ -49,7 +47,6 @@ export function RootStack() {
   const isCreatingAccount = useSignUpForm(state => state.isSubmitting);
   const account = useLive(accountId && !isCreatingAccount ? userById(accountId) : null);
   useLanguageInStep(account.data ?? null);
-  useLinkListener();
 
   // The sign-up form stays up between creating the sign-in and writing the account.
   if (accountId && account.data === undefined && !signingUp)
@@ -61,7 +58,7 @@ export function RootStack() {
 
   const me = account.data ?? null;
   const stage = stageOf(me);
-  const screens: ScreenName[] = accountId && !me ? ['SignUp'] : screensFor(me);
+  const screenNames: ScreenName[] = accountId && !me ? ['SignUp'] : screensFor(me);
   return (
     <MeContext value={me}>
       <NavigationContainer theme={theme} linking={linking}>
@@ -79,12 +76,12 @@ export function RootStack() {
               options={{ headerShown: false, title: t('common.appName') }}
             />
           )}
-          {screens.map(name => (
+          {screenNames.map(name => (
             <Stack.Screen
               key={name}
               name={name}
               navigationKey={stage}
-              component={RouteScreen}
+              getComponent={screens[name] as () => ComponentType}
               options={() => ({ title: t(SCREEN_TITLES[name]), headerShown: name !== 'Welcome' })}
             />
           ))}

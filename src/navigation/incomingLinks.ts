@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
+import { useHasFirstFrame } from '../hooks/useFirstFrame';
 import { usePathNavigation } from './usePathNavigation';
 
 /** Path segments become document ids, so escapes are rejected. The query is ignored. */
@@ -26,9 +27,11 @@ export function useLinkListener(): void {
 export function useLinkNavigation(): void {
   const { openPath } = usePathNavigation();
   const path = usePendingLink(state => state.path);
+  // The navigator of the first frame may be remounted, which would close the link's screen.
+  const hasFirstFrame = useHasFirstFrame();
   useEffect(() => {
-    if (!path) return;
+    if (!path || !hasFirstFrame) return;
     usePendingLink.setState({ path: null });
     openPath(path);
-  }, [path, openPath]);
+  }, [path, hasFirstFrame, openPath]);
 }

@@ -1,4 +1,5 @@
 import type { OperatorSettings } from '../config/operator';
+import type { ScreenTable } from '../navigation/params';
 import type { Connection } from './api/connection';
 import type { Device } from './Device';
 import type { PaymentSheet } from './PaymentSheet';
@@ -9,6 +10,7 @@ export interface Services {
   connection: Connection;
   device: Device;
   operator: OperatorSettings;
+  screens: ScreenTable;
   /** Without one, paying is refused. */
   PaymentSheet?: PaymentSheet;
   /** Without one, notifications appear only in the app. */

@@ -1,4 +1,5 @@
 import { speak } from '../i18n';
+import { getDeviceLanguage } from '../i18n/locale';
 import { loadIntlResults } from '../services/storage/intlResults';
 import { usePreferences } from './preferences';
 import { openAccount, useSession } from './session';
@@ -18,6 +19,8 @@ async function loadSession() {
 
 async function loadPreferences() {
   await usePreferences.persist.rehydrate();
+  const isUnreadable = !usePreferences.persist.hasHydrated();
+  if (isUnreadable) usePreferences.setState({ language: getDeviceLanguage() });
   applyLanguage();
   usePreferences.subscribe(applyLanguage);
 }

@@ -47,5 +47,5 @@ export const getDiscStyle = memoizeStyle((size: number, backgroundColor: string)
   backgroundColor,
 }));
 
-/** Takes the room that is left in a row, and wraps within it. */
+/** Fills the remaining width of a row, and wraps within it. */
 export const FILL_ROW = { flex: 1, minWidth: 0 };

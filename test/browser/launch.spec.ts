@@ -1,3 +1,4 @@
+import { deviceKey } from '../../src/services/storage/keys';
 import { expect, test } from '../support/browserTest';
 
 /** Has no daylight saving time. Near a clock change, each minute's offset needs its own `Intl` call. */
@@ -82,6 +83,15 @@ test('Home uses the new region’s formats after a launch in another locale', as
 
 test('a first launch uses the device’s language', async ({ phoneOf }) => {
   const phone = await phoneOf(null, { locale: 'es-MX' });
+
+  await expect(phone.button('Iniciar sesión')).toBeVisible();
+});
+
+test('a launch with unreadable preferences uses the device’s language', async ({ phoneOf }) => {
+  const phone = await phoneOf(null, { locale: 'es-MX' });
+  await phone.page.evaluate(key => localStorage.setItem(key, '{'), deviceKey('preferences'));
+
+  await phone.page.reload();
 
   await expect(phone.button('Iniciar sesión')).toBeVisible();
 });

@@ -1,9 +1,12 @@
 import { MapView, PointAnnotation } from '@rnmapbox/maps';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Modal, NativeModules, Platform } from 'react-native';
 import sharp from 'sharp';
 import { PASSWORD, seededEmail } from '../../dev/logins';
+import { clearIntlResults } from '../../domain/intlCache';
 import { linkTo } from '../../domain/links';
+import { getLocale } from '../../src/i18n/locale';
+import { writeCache } from '../../src/services/storage/cache';
 import { addressOf } from '../../src/services/api/connection';
 import {
   expectNoText,
@@ -42,6 +45,26 @@ describe('links', () => {
 
     await findScreen('Calendar');
     expect(getStackNames()).toEqual(['Tabs', 'Calendar']);
+  });
+
+  test('a link that arrives during an outdated first frame opens after the remount', async () => {
+    await launchSignedIn(provider.email);
+    writeCache('intlResults', { deviceLocale: 'en-NZ' });
+    await cleanupAsync();
+    clearIntlResults();
+    const frameCallbacks = [];
+    const frameSpy = jest
+      .spyOn(globalThis, 'requestAnimationFrame')
+      .mockImplementation(callback => frameCallbacks.push(callback));
+    await launchApp();
+    await findScreen('Tabs');
+
+    openLink('settings');
+    frameSpy.mockRestore();
+    frameCallbacks.forEach(callback => requestAnimationFrame(callback));
+
+    await waitFor(() => expect(getLocale('en')).not.toBe('en-NZ'));
+    await waitFor(() => expect(getStackNames()).toEqual(['Tabs', 'Settings']));
   });
 
   test('a link that arrives while signed out opens after sign-in', async () => {

@@ -32,6 +32,7 @@ export function useLanguageInStep(me: User | null): void {
   }, [id, chosen]);
 
   useEffect(() => {
+    // An unchanged language is stored too, so that the next launch need not read the device's.
     if (language && !choiceIsQueued()) usePreferences.setState({ language });
   }, [language]);
 }

@@ -10,7 +10,7 @@ import {
   needsWithOffers,
   unseenRevisions,
 } from '../../services/api/todo';
-import { SHOW_MORE_FACTOR, SHOWN_FOLDED } from './taskLimits';
+import { SHOW_MORE_FACTOR, COLLAPSED_TASK_COUNT } from './taskLimits';
 import { createBidTask, createOffersTask, createRevisionTask, createStepTasks } from './tasks';
 import { createTaskSearch, useTaskList } from './useTaskList';
 
@@ -20,7 +20,7 @@ export function useTasks({ isEnabled = true } = {}) {
   const format = useFormat();
   const bids = isEnabled && hasProviderProfile;
   const organizes = isEnabled && isOrganizer(role);
-  const [shownCount, setShownCount] = useState(SHOWN_FOLDED);
+  const [shownCount, setShownCount] = useState(COLLAPSED_TASK_COUNT);
 
   let search = createTaskSearch(shownCount);
   search = useTaskList(search, {
@@ -68,12 +68,12 @@ export function useTasks({ isEnabled = true } = {}) {
 
   const { tasks, refusal } = search;
   const hasHiddenTasks = tasks.length > shownCount;
-  const isExpanded = Math.min(shownCount, tasks.length) > SHOWN_FOLDED;
+  const isExpanded = Math.min(shownCount, tasks.length) > COLLAPSED_TASK_COUNT;
   return {
     tasks: tasks.slice(0, shownCount),
     showMore: hasHiddenTasks || refusal ? () => setShownCount(shownCount * SHOW_MORE_FACTOR) : null,
     /** Why `showMore` is disabled: more tasks may exist, but none is on the device. */
     showMoreRefusal: hasHiddenTasks ? null : refusal,
-    showFewer: isExpanded ? () => setShownCount(SHOWN_FOLDED) : null,
+    showFewer: isExpanded ? () => setShownCount(COLLAPSED_TASK_COUNT) : null,
   };
 }

@@ -18,7 +18,7 @@ export function loadIntlResults(): void {
 }
 
 /** Saves the results whenever the app leaves the foreground. Returns an unsubscribe function. */
-export function saveIntlResultsOnExit(): () => void {
+export function saveIntlResultsInBackground(): () => void {
   const subscription = AppState.addEventListener('change', state => {
     if (state !== 'active') writeCache(CACHE_NAME, getComputedIntlResults());
   });

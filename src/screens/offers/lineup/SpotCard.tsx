@@ -13,11 +13,11 @@ import { PickRow } from './PickRow';
 import type { Spot } from './spots';
 import { obstacleTo, type Barred } from './useLineup';
 
-const SHOWN_FOLDED = 3;
+const COLLAPSED_TASK_COUNT = 3;
 
 /** A folded need shows its cheapest offers and the ticked one. */
 export const shownOffers = ({ offers }: Spot, tickedId?: string, unfolded = false) =>
-  offers.filter(({ id }, index) => unfolded || index < SHOWN_FOLDED || id === tickedId);
+  offers.filter(({ id }, index) => unfolded || index < COLLAPSED_TASK_COUNT || id === tickedId);
 
 interface Props {
   spot: Spot;

@@ -18,11 +18,13 @@ import { Chat } from '../screens/chat/Chat';
 import { Messages } from '../screens/chat/Messages';
 import { EventDetail } from '../screens/events/detail/EventDetail';
 import { EventEditor } from '../screens/events/editor/EventEditor';
+import { MyEvents } from '../screens/events/list/MyEvents';
 import { Notifications } from '../screens/notifications/Notifications';
 import { Lineup } from '../screens/offers/lineup/Lineup';
 import { Offers } from '../screens/offers/Offers';
 import { SideBySide } from '../screens/offers/sideBySide/SideBySide';
 import { Interested } from '../screens/parties/Interested';
+import { Parties } from '../screens/parties/Parties';
 import { Party } from '../screens/parties/Party';
 import { Earnings } from '../screens/payments/Earnings';
 import { EventMoney } from '../screens/payments/EventMoney';
@@ -32,12 +34,11 @@ import { MyProfile } from '../screens/profiles/MyProfile';
 import { Profile } from '../screens/profiles/Profile';
 import { Calendar } from '../screens/requests/calendar/Calendar';
 import { RequestDetail } from '../screens/requests/RequestDetail';
+import { Requests } from '../screens/requests/Requests';
 import { BidTemplates } from '../screens/requests/templates/BidTemplates';
-import { HOME_SCREENS } from './homeScreens';
 import type { ScreenTable } from './params';
 
-export const ALL_SCREENS: ScreenTable = {
-  ...HOME_SCREENS,
+export const SCREENS: ScreenTable = {
   About: () => About,
   AccountClosed: () => AccountClosed,
   Assistant: () => Assistant,
@@ -59,14 +60,17 @@ export const ALL_SCREENS: ScreenTable = {
   Lineup: () => Lineup,
   LocationPicker: () => LocationPicker,
   Messages: () => Messages,
+  MyEvents: () => MyEvents,
   MyProfile: () => MyProfile,
   Notifications: () => Notifications,
   Offers: () => Offers,
+  Parties: () => Parties,
   Party: () => Party,
   Payment: () => Payment,
   Profile: () => Profile,
   ProfileSetup: () => ProfileSetup,
   RequestDetail: () => RequestDetail,
+  Requests: () => Requests,
   Settings: () => Settings,
   SideBySide: () => SideBySide,
   SignIn: () => SignIn,
