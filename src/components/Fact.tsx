@@ -3,18 +3,22 @@ import { PixelRatio, Pressable, StyleSheet, Text, View } from 'react-native';
 import { usePalette } from '../theme/scheme';
 import { createTextStyle, FILL_ROW, getTextStyle, memoizeStyle } from '../theme/styles';
 import type { IconName } from '../theme/symbols';
-import { SPACE, TOUCH_TARGET, type Colour, type Tone } from '../theme/tokens';
-import { Icon } from './Icon';
+import { SPACE, TOUCH_TARGET, type Colour, type Palette, type Tone } from '../theme/tokens';
+import { Icon, renderGlyph } from './Icon';
 import { Row } from './Layout';
+
+function renderFact(palette: Palette, icon: IconName, text: string, tone?: Tone) {
+  return (
+    <View style={styles.fact}>
+      {renderGlyph(icon, palette[tone ?? 'quiet'])}
+      <Text style={getFactTextStyle(palette[tone ?? 'text'])}>{text}</Text>
+    </View>
+  );
+}
 
 /** An icon and a line of text, which wraps and is never cut off. */
 export function Fact({ icon, tone, children }: { icon: IconName; tone?: Tone; children: string }) {
-  return (
-    <View style={styles.fact}>
-      <Icon name={icon} colour={tone} />
-      <Text style={getFactTextStyle(usePalette()[tone ?? 'text'])}>{children}</Text>
-    </View>
-  );
+  return renderFact(usePalette(), icon, children, tone);
 }
 
 /** About two lines of a card on a small phone, at the default text size. */
@@ -22,9 +26,10 @@ const MAX_UNTRUNCATED_LENGTH = 60;
 
 /** An address in a list row. A short one is not a button, so a tap on it opens the row. */
 export function RowAddress({ address }: { address: string }) {
+  const palette = usePalette();
   if (address.length > MAX_UNTRUNCATED_LENGTH / PixelRatio.getFontScale())
     return <FoldedAddress address={address} />;
-  return <Fact icon="map-marker-outline">{address}</Fact>;
+  return renderFact(palette, 'map-marker-outline', address);
 }
 
 /** Two lines with an ellipsis, and all of `address` on a tap. */

@@ -6,23 +6,28 @@ import { getDiscStyle, memoizeStyle } from '../theme/styles';
 import type { IconName } from '../theme/symbols';
 import { PRESSED, tintOf, TOUCH_TARGET, type Colour, type Tone } from '../theme/tokens';
 
+/** What `Icon` renders. The parts of list rows call this directly, which saves a component for each icon. */
+export function renderGlyph(name: IconName, color: string, size = 20) {
+  // The library's component wraps each glyph in two components, a state and an effect for dynamic
+  // font loading. The font is linked into the app, so a Text suffices.
+  return (
+    <Text aria-hidden allowFontScaling={false} style={getGlyphStyle(size, color)}>
+      {GLYPHS[name]}
+    </Text>
+  );
+}
+
 /** A decoration: screen readers skip it, so its meaning must also be in words. */
 export function Icon({
   name,
-  size = 20,
+  size,
   colour = 'quiet',
 }: {
   name: IconName;
   size?: number;
   colour?: Colour;
 }) {
-  // The library's component wraps each glyph in two components, a state and an effect for dynamic
-  // font loading. The font is linked into the app, so a Text suffices.
-  return (
-    <Text aria-hidden allowFontScaling={false} style={getGlyphStyle(size, usePalette()[colour])}>
-      {GLYPHS[name]}
-    </Text>
-  );
+  return renderGlyph(name, usePalette()[colour], size);
 }
 
 export function IconDisc({
@@ -58,6 +63,7 @@ export function IconButton({
   disabled,
   children,
 }: IconButtonProps) {
+  const palette = usePalette();
   return (
     <Pressable
       role="button"
@@ -66,7 +72,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, (pressed || disabled) && PRESSED]}
     >
-      <Icon name={icon} size={24} colour={disabled ? 'quiet' : colour} />
+      {renderGlyph(icon, palette[disabled ? 'quiet' : colour], 24)}
       {children}
     </Pressable>
   );

@@ -11,7 +11,7 @@ import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/params';
 import { PlaceCard } from '../places/PlaceCard';
 import { Cover } from './Cover';
-import { Distance } from './Distance';
+import { describeDistance } from './describeDistance';
 import { HostCard } from './HostCard';
 import { RefusedInterests } from './RefusedInterests';
 import { isOver, standingOf } from './standing';
@@ -31,7 +31,7 @@ export function Party({ route }: ScreenProps<'Party'>) {
 function PartyPage({ listing, state }: KnownParty) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { role } = useMe();
+  const { role, city } = useMe();
   const standing = standingOf(listing, useNow(), state);
   const { interested, toggle } = useInterest(listing);
   const over = isOver(standing);
@@ -57,7 +57,9 @@ function PartyPage({ listing, state }: KnownParty) {
           {listing.title}
         </Text>
         <Fact icon="calendar-clock-outline">{format.when(listing)}</Fact>
-        <Distance to={listing.place} />
+        <Fact icon="navigation-variant-outline">
+          {describeDistance(city!, listing.place, format)}
+        </Fact>
         {over && <Notice tone="warning" text={t(`parties.page.over.${standing}`)} />}
         {interested && !over && (
           <Notice tone="success" icon="bell-check-outline" text={t('parties.page.following')} />

@@ -3,15 +3,15 @@ import { memo } from 'react';
 import { Text } from 'react-native';
 import type { Listing } from '../../../domain/model/listings';
 import { ListCard } from '../../components/Card';
-import { RowAddress } from '../../components/Fact';
+import { Fact, RowAddress } from '../../components/Fact';
 import { IconButton } from '../../components/Icon';
 import { useFormat } from '../../hooks/useFormat';
-import { useTranslator } from '../../hooks/useTranslator';
+import { useMe } from '../../hooks/useMe';
 import { keepListing } from '../../services/api/listings';
 import { usePalette } from '../../theme/scheme';
 import { getTextStyle } from '../../theme/styles';
 import { Cover } from './Cover';
-import { Distance } from './Distance';
+import { describeDistance } from './describeDistance';
 import { isOver, type Standing } from './standing';
 import { useInterest } from './useInterest';
 
@@ -24,6 +24,8 @@ export const PartyCard = memo(function PartyCard({ listing, standing }: Props) {
   const navigation = useNavigation();
   const format = useFormat();
   const palette = usePalette();
+  const { city } = useMe();
+  const { interested, toggle } = useInterest(listing);
   const open = () => {
     if (!isOver(standing)) keepListing(listing);
     navigation.navigate('Party', { eventId: listing.id });
@@ -32,7 +34,12 @@ export const PartyCard = memo(function PartyCard({ listing, standing }: Props) {
     <ListCard
       cover={
         <Cover listing={listing} standing={standing}>
-          <Heart listing={listing} />
+          <IconButton
+            icon={interested ? 'heart' : 'heart-outline'}
+            colour="onFill"
+            label={format.t(interested ? 'parties.unmark' : 'parties.mark')}
+            onPress={toggle}
+          />
         </Cover>
       }
       title={listing.title}
@@ -45,20 +52,9 @@ export const PartyCard = memo(function PartyCard({ listing, standing }: Props) {
         </Text>
       ) : null}
       <RowAddress address={listing.place.formattedAddress} />
-      <Distance to={listing.place} />
+      <Fact icon="navigation-variant-outline">
+        {describeDistance(city!, listing.place, format)}
+      </Fact>
     </ListCard>
   );
 });
-
-function Heart({ listing }: { listing: Listing }) {
-  const t = useTranslator();
-  const { interested, toggle } = useInterest(listing);
-  return (
-    <IconButton
-      icon={interested ? 'heart' : 'heart-outline'}
-      colour="onFill"
-      label={t(interested ? 'parties.unmark' : 'parties.mark')}
-      onPress={toggle}
-    />
-  );
-}
