@@ -1,8 +1,8 @@
 import {
   clearIntlResults,
   getComputedIntlResults,
-  getIntlResult,
   MAX_INTL_RESULTS,
+  memoizeIntlCall,
   restoreIntlResults,
   revalidateIntlResults,
 } from './intlCache';
@@ -14,44 +14,72 @@ afterEach(() => {
 
 test('a result is computed once, even if it is 0', () => {
   const compute = jest.fn(() => 0);
+  const getOffset = memoizeIntlCall('offset', compute);
 
-  expect([getIntlResult('offset', compute), getIntlResult('offset', compute)]).toEqual([0, 0]);
+  expect([getOffset(7), getOffset(7)]).toEqual([0, 0]);
   expect(compute).toHaveBeenCalledTimes(1);
 });
 
-test('the cache holds at most MAX_INTL_RESULTS entries', () => {
-  for (let index = 0; index <= MAX_INTL_RESULTS; index++)
-    getIntlResult(`day ${index}`, () => index);
+test('each name and argument has its own result', () => {
+  const formatDay = memoizeIntlCall('day', day => `Day ${day}`);
+  const formatYear = memoizeIntlCall('year', year => `Year ${year}`);
+  formatDay(1);
+  formatDay(2);
+  formatYear(1);
+
+  expect(getComputedIntlResults()).toEqual({
+    'day 1': 'Day 1',
+    'day 2': 'Day 2',
+    'year 1': 'Year 1',
+  });
+});
+
+test('-0 is formatted as 0', () => {
+  const formatNumber = memoizeIntlCall('number', value => value.toLocaleString('en-US'));
+
+  expect(formatNumber(-0)).toBe('0');
+});
+
+test('the cache holds at most MAX_INTL_RESULTS entries across all names', () => {
+  const formatDay = memoizeIntlCall('day', String);
+  const formatYear = memoizeIntlCall('year', String);
+  for (let index = 0; index < MAX_INTL_RESULTS; index++) formatDay(index);
+  formatYear(0);
 
   expect(Object.keys(getComputedIntlResults()).length).toBeLessThanOrEqual(MAX_INTL_RESULTS);
 });
 
 describe('with restored results', () => {
-  beforeEach(() => restoreIntlResults({ zone: 'Europe/Rome', locale: 'en-GB' }));
+  beforeEach(() => restoreIntlResults({ 'zone 0': 'Europe/Rome', 'locale 0': 'en-GB' }));
 
   test('a restored result is returned without computing it', () => {
     const compute = jest.fn();
+    const getZone = memoizeIntlCall('zone', compute);
 
-    expect(getIntlResult('zone', compute)).toBe('Europe/Rome');
+    expect(getZone()).toBe('Europe/Rome');
     expect(compute).not.toHaveBeenCalled();
   });
 
   test('revalidation passes if every result that was used is unchanged', () => {
-    getIntlResult('zone', () => 'Europe/Rome');
+    const getZone = memoizeIntlCall('zone', () => 'Europe/Rome');
+    getZone();
 
     expect(revalidateIntlResults()).toBe(true);
   });
 
   test('revalidation fails if a result that was used has changed', () => {
-    getIntlResult('zone', () => 'Europe/Rome');
-    getIntlResult('locale', () => 'en-US');
+    const getZone = memoizeIntlCall('zone', () => 'Europe/Rome');
+    const getLocale = memoizeIntlCall('locale', () => 'en-US');
+    getZone();
+    getLocale();
 
     expect(revalidateIntlResults()).toBe(false);
   });
 
   test('an unused result is not returned after revalidation', () => {
+    const getZone = memoizeIntlCall('zone', () => 'Asia/Tokyo');
     revalidateIntlResults();
 
-    expect(getIntlResult('zone', () => 'Asia/Tokyo')).toBe('Asia/Tokyo');
+    expect(getZone()).toBe('Asia/Tokyo');
   });
 });

@@ -3,32 +3,54 @@ type IntlResult = IntlResults[string];
 
 export const MAX_INTL_RESULTS = 1_000;
 
-const computedResults = new Map<string, IntlResult>();
-let restoredResults: IntlResults = {};
-/** The `compute` function of each restored result that has been returned. */
+/** By the name of the call, then by its argument. */
+const computedResults = new Map<string, Map<number, IntlResult>>();
+let computedResultCount = 0;
+let restoredResults: IntlResults | null = null;
+/** Each restored result that has been returned, by key, with a function that recomputes it. */
 const unverifiedCalls = new Map<string, () => IntlResult>();
 
-/** Caches the result of an `Intl` call. `key` must contain every argument that `compute` uses. */
-export function getIntlResult<Result extends IntlResult>(
-  key: string,
-  compute: () => Result,
-): Result {
-  let result = computedResults.get(key);
-  if (result !== undefined) return result as Result;
-  if (key in restoredResults) {
-    unverifiedCalls.set(key, compute);
-    return restoredResults[key] as Result;
-  }
-  result = compute();
-  if (computedResults.size >= MAX_INTL_RESULTS) computedResults.clear();
-  computedResults.set(key, result);
-  return result as Result;
+const getResultKey = (name: string, argument: number) => `${name} ${argument}`;
+
+/**
+ * Caches an `Intl` call by its argument. `name` must be unique and contain every other input of
+ * `compute`. Construct the `Intl` object inside `compute`, which a restored result does not run.
+ */
+export function memoizeIntlCall<Result extends IntlResult>(
+  name: string,
+  compute: (argument: number) => Result,
+) {
+  const results = new Map<number, Result>();
+  computedResults.set(name, results);
+  return function getResult(argument = 0): Result {
+    const cachedResult = results.get(argument);
+    if (cachedResult !== undefined) return cachedResult;
+
+    const restoredResult = restoredResults?.[getResultKey(name, argument)];
+    if (restoredResult !== undefined) {
+      unverifiedCalls.set(getResultKey(name, argument), () => getResult(argument));
+      return restoredResult as Result;
+    }
+
+    if (computedResultCount >= MAX_INTL_RESULTS) clearIntlResults();
+    // A Map stores -0 under the key 0, so both must have the same result.
+    const result = compute(argument === 0 ? 0 : argument);
+    results.set(argument, result);
+    computedResultCount += 1;
+    return result;
+  };
 }
 
-export const getComputedIntlResults = (): IntlResults => Object.fromEntries(computedResults);
+export function getComputedIntlResults(): IntlResults {
+  const flatResults: IntlResults = {};
+  for (const [name, results] of computedResults)
+    for (const [argument, result] of results) flatResults[getResultKey(name, argument)] = result;
+  return flatResults;
+}
 
 export function clearIntlResults(): void {
-  computedResults.clear();
+  for (const results of computedResults.values()) results.clear();
+  computedResultCount = 0;
 }
 
 /** Uses the `results` of an earlier process until `revalidateIntlResults` is called. */
@@ -40,7 +62,7 @@ export function restoreIntlResults(results: IntlResults): void {
 export function revalidateIntlResults(): boolean {
   const previousResults = restoredResults;
   const calls = [...unverifiedCalls];
-  restoredResults = {};
+  restoredResults = null;
   unverifiedCalls.clear();
-  return calls.every(([key, compute]) => getIntlResult(key, compute) === previousResults[key]);
+  return calls.every(([key, recompute]) => recompute() === previousResults?.[key]);
 }

@@ -1,6 +1,6 @@
 import type { TCurrencyCode } from 'countries-list';
 import { currencies } from 'countries-list/currencies';
-import { getIntlResult } from './intlCache';
+import { memoizeIntlCall } from './intlCache';
 
 export interface Money {
   amount: number;
@@ -45,27 +45,26 @@ export function totalsOf(amounts: Money[]): Money[] {
   return [...totals].map(([currency, amount]) => ({ amount, currency }));
 }
 
-const formats = new Map<string, Intl.NumberFormat>();
-
-function getMoneyFormat(currency: string, locale: string): Intl.NumberFormat {
+function createMoneyFormatter(currency: string, locale: string) {
   const { decimals } = currencyFacts(currency);
-  const format =
-    formats.get(locale + currency) ??
-    new Intl.NumberFormat(locale, {
+  let format: Intl.NumberFormat | undefined;
+  return memoizeIntlCall(`${locale} ${currency}`, minor => {
+    format ??= new Intl.NumberFormat(locale, {
       style: 'currency',
       currency,
       minimumFractionDigits: decimals,
       maximumFractionDigits: decimals,
     });
-  formats.set(locale + currency, format);
-  return format;
+    return format.format(minor / 10 ** decimals);
+  });
 }
 
+const formattersByLocale: Record<string, Record<string, (minor: number) => string>> = {};
+
 export function formatMoney(minor: number, currency: string, locale: string): string {
-  // -0 has the cache key of 0, so it must not be formatted with a sign.
-  return getIntlResult(`${locale} ${currency} ${minor}`, () =>
-    getMoneyFormat(currency, locale).format((minor || 0) / 10 ** currencyFacts(currency).decimals),
-  );
+  const formatters = (formattersByLocale[locale] ??= {});
+  formatters[currency] ??= createMoneyFormatter(currency, locale);
+  return formatters[currency](minor);
 }
 
 const decimalMarkOf = (locale: string) =>

@@ -1,4 +1,4 @@
-import { getIntlResult } from './intlCache';
+import { memoizeIntlCall } from './intlCache';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
@@ -69,10 +69,18 @@ function readOffset(epochMs: number, timeZone: string): number {
 /** No zone in the tz database changes its offset and changes it back within this interval. */
 const OFFSET_SAMPLE_INTERVAL = 6 * DAY;
 
-const getCachedOffset = (epochMs: number, timeZone: string) =>
-  getIntlResult(`offset ${timeZone} ${Math.floor(epochMs / MINUTE)}`, () =>
-    readOffset(epochMs, timeZone),
-  );
+const offsetReadersByZone = new Map<string, (epochMinutes: number) => number>();
+
+function getCachedOffset(epochMs: number, timeZone: string): number {
+  let readZoneOffset = offsetReadersByZone.get(timeZone);
+  if (!readZoneOffset) {
+    readZoneOffset = memoizeIntlCall(`offset ${timeZone}`, epochMinutes =>
+      readOffset(epochMinutes * MINUTE, timeZone),
+    );
+    offsetReadersByZone.set(timeZone, readZoneOffset);
+  }
+  return readZoneOffset(Math.floor(epochMs / MINUTE));
+}
 
 /**
  * How far a zone's clocks are ahead of UTC at an instant, in milliseconds. `Intl` calls are slow, so

@@ -1,4 +1,4 @@
-import { getIntlResult } from './intlCache';
+import { memoizeIntlCall } from './intlCache';
 import { DAY, HOUR, MINUTE, offsetAt, type Span } from './time';
 
 const STYLES = {
@@ -9,22 +9,25 @@ const STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 export type TimeStyle = keyof typeof STYLES;
 
-const formats = new Map<string, Intl.DateTimeFormat>();
-
-function getFormat(style: TimeStyle, locale: string): Intl.DateTimeFormat {
-  const format =
-    formats.get(locale + style) ??
-    new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone: 'UTC' });
-  formats.set(locale + style, format);
-  return format;
+/** Results are cached by the minute of the day for the `time` style, and by the day for the others. */
+function createFormatter(style: TimeStyle, locale: string) {
+  const resolutionMs = style === 'time' ? MINUTE : DAY;
+  let format: Intl.DateTimeFormat | undefined;
+  const formatIndex = memoizeIntlCall(`${locale} ${style}`, index => {
+    format ??= new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone: 'UTC' });
+    return format.format(index * resolutionMs);
+  });
+  return (localMs: number) =>
+    formatIndex(Math.floor((style === 'time' ? localMs % DAY : localMs) / resolutionMs));
 }
+
+const formattersByLocale: Record<string, Record<string, (localMs: number) => string>> = {};
 
 /** `localMs` is an instant plus its zone's offset, so its UTC fields are the local ones. */
 function formatLocalTime(localMs: number, style: TimeStyle, locale: string): string {
-  const index = Math.floor(style === 'time' ? (localMs % DAY) / MINUTE : localMs / DAY);
-  return getIntlResult(`${locale} ${style} ${index}`, () =>
-    getFormat(style, locale).format(localMs),
-  );
+  const formatters = (formattersByLocale[locale] ??= {});
+  formatters[style] ??= createFormatter(style, locale);
+  return formatters[style](localMs);
 }
 
 export function formatInstant(

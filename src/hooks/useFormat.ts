@@ -1,4 +1,4 @@
-import { getIntlResult } from '../../domain/intlCache';
+import { memoizeIntlCall } from '../../domain/intlCache';
 import type { WhenAndWhere } from '../../domain/model/events';
 import type { Language, Person } from '../../domain/model/people';
 import { formatMoney, type Money } from '../../domain/money';
@@ -9,14 +9,13 @@ import { getDeviceTimeZone, getLocale } from '../i18n/locale';
 import { getTranslator } from '../i18n/translator';
 import { useLanguage } from './useLanguage';
 
-/** The formatter rounds to one decimal, and treats -0 as 0. */
+/** The formatter rounds to one decimal. */
 function createNumberFormatter(locale: string, minimumFractionDigits: 0 | 1) {
   let format: Intl.NumberFormat | undefined;
-  return (value: number) =>
-    getIntlResult(`${locale} number ${minimumFractionDigits} ${value}`, () => {
-      format ??= new Intl.NumberFormat(locale, { minimumFractionDigits, maximumFractionDigits: 1 });
-      return format.format(value || 0);
-    });
+  return memoizeIntlCall(`${locale} number ${minimumFractionDigits}`, value => {
+    format ??= new Intl.NumberFormat(locale, { minimumFractionDigits, maximumFractionDigits: 1 });
+    return format.format(value);
+  });
 }
 
 function createFormat(language: Language, locale: string) {

@@ -1,13 +1,15 @@
-import { getIntlResult } from '../../domain/intlCache';
+import { memoizeIntlCall } from '../../domain/intlCache';
 import { HOME_LOCALES, LANGUAGES, type Language } from '../../domain/model/people';
 
 let deviceOptions: Intl.ResolvedDateTimeFormatOptions | undefined;
 const getDeviceOptions = () => (deviceOptions ??= new Intl.DateTimeFormat().resolvedOptions());
 
-const getDeviceLocale = () => getIntlResult('deviceLocale', () => getDeviceOptions().locale);
+const getDeviceLocale = memoizeIntlCall('deviceLocale', () => getDeviceOptions().locale);
 
-export const getDeviceTimeZone = () =>
-  getIntlResult('deviceTimeZone', () => getDeviceOptions().timeZone);
+export const getDeviceTimeZone = memoizeIntlCall(
+  'deviceTimeZone',
+  () => getDeviceOptions().timeZone,
+);
 
 export const getDeviceLanguage = () =>
   LANGUAGES.find(language => getDeviceLocale().startsWith(language)) ?? 'en';

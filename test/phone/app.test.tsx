@@ -49,7 +49,7 @@ describe('links', () => {
 
   test('a link that arrives during an outdated first frame opens after the remount', async () => {
     await launchSignedIn(provider.email);
-    writeCache('intlResults', { deviceLocale: 'en-NZ' });
+    writeCache('intlResults', { 'deviceLocale 0': 'en-NZ' });
     await cleanupAsync();
     clearIntlResults();
     const frameCallbacks = [];
@@ -58,6 +58,7 @@ describe('links', () => {
       .mockImplementation(callback => frameCallbacks.push(callback));
     await launchApp();
     await findScreen('Tabs');
+    expect(getLocale('en')).toBe('en-NZ');
 
     openLink('settings');
     frameSpy.mockRestore();
