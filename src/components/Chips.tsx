@@ -1,10 +1,10 @@
 import { Pressable, ScrollView, Text, View } from 'react-native';
 import { COUNT_LIMIT } from '../services/api/sources';
-import { themedStyles } from '../theme/scheme';
+import { themedStyles, usePalette } from '../theme/scheme';
 import { createTextStyle } from '../theme/styles';
 import type { IconName } from '../theme/symbols';
 import { PRESSED, RADIUS, SPACE, TOUCH_TARGET } from '../theme/tokens';
-import { Icon } from './Icon';
+import { renderGlyph } from './Icon';
 
 interface ChipProps {
   label: string;
@@ -27,6 +27,7 @@ export function Chip({
   icon,
 }: ChipProps) {
   const styles = useStyles();
+  const palette = usePalette();
   return (
     <Pressable
       role={role}
@@ -35,7 +36,7 @@ export function Chip({
       style={({ pressed }) => [styles.target, pressed && PRESSED]}
     >
       <View style={[styles.chip, selected && styles.selected]}>
-        {icon && <Icon name={icon} size={18} colour={selected ? 'onFill' : 'primary'} />}
+        {icon && renderGlyph(icon, selected ? palette.onFill : palette.primary, 18)}
         <Text style={selected ? styles.selectedLabel : styles.label}>{label}</Text>
         {count !== undefined && (
           <Text style={[styles.count, selected && styles.selectedCount]}>

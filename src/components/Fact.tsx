@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { PixelRatio, Pressable, StyleSheet, Text, View } from 'react-native';
 import { usePalette } from '../theme/scheme';
-import { createTextStyle, FILL_ROW, getTextStyle, memoizeStyle } from '../theme/styles';
+import { createTextStyle, FILL_ROW, getTextStyle, memoizeStyle, SPREAD_ROW } from '../theme/styles';
 import type { IconName } from '../theme/symbols';
 import { SPACE, TOUCH_TARGET, type Colour, type Palette, type Tone } from '../theme/tokens';
 import { Icon, renderGlyph } from './Icon';
-import { Row } from './Layout';
 
 function renderFact(palette: Palette, icon: IconName, text: string, tone?: Tone) {
   return (
@@ -74,10 +73,10 @@ export function Figure({
     ? getTextStyle(palette[colour], 'title')
     : getTextStyle(palette[colour], 'body', 'semibold');
   return (
-    <Row spread wrap>
+    <View style={SPREAD_ROW}>
       <Text style={labelStyle}>{label}</Text>
       <Text style={valueStyle}>{value}</Text>
-    </Row>
+    </View>
   );
 }
 

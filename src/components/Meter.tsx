@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { usePalette } from '../theme/scheme';
-import { getFillStyle } from '../theme/styles';
+import { memoizeStyle } from '../theme/styles';
 import type { Tone } from '../theme/tokens';
 
 /** A bar filled to `share`, from 0 to 1. Say the figures in words beside it. */
@@ -22,11 +22,16 @@ export function Meter({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.bar, getFillStyle(palette.border)]}
+      style={getBarStyle(palette.border, 100)}
     >
-      <View style={[styles.bar, getFillStyle(palette[tone]), { width: `${percent}%` }]} />
+      <View style={getBarStyle(palette[tone], percent)} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ bar: { height: 8, borderRadius: 4 } });
+const getBarStyle = memoizeStyle((backgroundColor: string, percent: number) => ({
+  width: `${percent}%`,
+  height: 8,
+  borderRadius: 4,
+  backgroundColor,
+}));

@@ -1,5 +1,5 @@
 import { StyleSheet, type ImageStyle, type TextStyle } from 'react-native';
-import { FONTS, TYPE } from './tokens';
+import { FONTS, SPACE, TYPE } from './tokens';
 
 export type TextSize = keyof typeof TYPE;
 export type TextWeight = keyof typeof FONTS;
@@ -49,3 +49,14 @@ export const getDiscStyle = memoizeStyle((size: number, backgroundColor: string)
 
 /** Fills the remaining width of a row, and wraps within it. */
 export const FILL_ROW = { flex: 1, minWidth: 0 };
+
+export const { SPREAD_ROW } = StyleSheet.create({
+  /** A row with its children at the two ends. They wrap if they do not fit. */
+  SPREAD_ROW: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.s,
+  },
+});

@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { Text, View } from 'react-native';
 import { dueOn } from '../../../domain/ledger';
 import { otherSide, partyId, type Engagement, type Side } from '../../../domain/model/engagements';
 import { hasOpenProblem, nextMove } from '../../../domain/workflow';
 import { Avatar } from '../../components/Avatar';
 import { ListCard } from '../../components/Card';
 import { Fact, RowAddress } from '../../components/Fact';
-import { Row } from '../../components/Layout';
 import { StatusPill } from '../../components/Pill';
-import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useTranslator } from '../../hooks/useTranslator';
+import { usePalette } from '../../theme/scheme';
+import { getTextStyle, SPREAD_ROW } from '../../theme/styles';
 
 export const BookingRow = memo(function BookingRow({
   engagement,
@@ -22,6 +23,7 @@ export const BookingRow = memo(function BookingRow({
   const t = useTranslator();
   const navigation = useNavigation();
   const format = useFormat();
+  const palette = usePalette();
   const { id, event, category, status, price, currency, waitingOn } = engagement;
   const other = engagement[otherSide(side)];
   const now = Date.now();
@@ -56,12 +58,12 @@ export const BookingRow = memo(function BookingRow({
           {t('bookings.row.yourTurn', { move: t(`bookings.moves.${owed.move}`) })}
         </Fact>
       )}
-      <Row spread wrap>
-        <Text size="lead" weight="bold">
+      <View style={SPREAD_ROW}>
+        <Text style={getTextStyle(palette.text, 'lead', 'bold')}>
           {format.money(price, currency)}
         </Text>
         <StatusPill status={status} />
-      </Row>
+      </View>
     </ListCard>
   );
 });

@@ -30,9 +30,8 @@ export function BudgetCap({ request: { need, event } }: { request: Match }) {
   );
 }
 
-export function ClashMark({ clash }: { clash: Clash | null }) {
+export function ClashMark({ clash }: { clash: Clash }) {
   const t = useTranslator();
-  if (!clash) return null;
   return (
     <Fact icon="calendar-alert" tone="warning">
       {t(`requests.clashes.${clash}`)}

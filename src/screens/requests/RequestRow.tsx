@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { Text, View } from 'react-native';
 import type { Clash } from '../../../domain/clashes';
 import type { Match } from '../../../domain/model/bids';
 import { ListCard } from '../../components/Card';
 import { Chip } from '../../components/Chips';
 import { Fact, RowAddress } from '../../components/Fact';
-import { Row } from '../../components/Layout';
 import { Pill, StatusPill } from '../../components/Pill';
-import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useTranslator } from '../../hooks/useTranslator';
+import { usePalette } from '../../theme/scheme';
+import { getTextStyle, SPREAD_ROW } from '../../theme/styles';
 import { toggleDismissed } from './dismissal';
 import { BudgetCap, ClashMark, useRequestWords } from './RequestFacts';
 
@@ -24,6 +25,7 @@ export const RequestRow = memo(function RequestRow({ request, clash, onQuickBid 
   const t = useTranslator();
   const navigation = useNavigation();
   const format = useFormat();
+  const palette = usePalette();
   const { event, need, dismissed } = request;
   const { guests, distance } = useRequestWords(request);
   return (
@@ -34,16 +36,16 @@ export const RequestRow = memo(function RequestRow({ request, clash, onQuickBid 
       onPress={() => navigation.navigate('RequestDetail', { needId: request.needId })}
     >
       {need.note ? (
-        <Text size="small" numberOfLines={2}>
+        <Text numberOfLines={2} style={getTextStyle(palette.text, 'small')}>
           {need.note}
         </Text>
       ) : null}
       <Fact icon="calendar-outline">{format.when(event)}</Fact>
       <RowAddress address={event.place.formattedAddress} />
-      <ClashMark clash={clash} />
+      {clash && <ClashMark clash={clash} />}
       <BudgetCap request={request} />
       {request.bidStatus !== 'pending' && (
-        <Row spread wrap>
+        <View style={SPREAD_ROW}>
           <Chip
             icon={dismissed ? 'undo' : 'eye-off-outline'}
             label={dismissed ? t('requests.restore') : t('requests.dismiss')}
@@ -57,7 +59,7 @@ export const RequestRow = memo(function RequestRow({ request, clash, onQuickBid 
               onPress={() => onQuickBid(request.id)}
             />
           )}
-        </Row>
+        </View>
       )}
     </ListCard>
   );

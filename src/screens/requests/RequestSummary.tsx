@@ -24,7 +24,7 @@ export function RequestSummary({ request, clash }: { request: Match; clash: Clas
       <Card title={event.title}>
         {event.description ? <Text size="small">{event.description}</Text> : null}
         <Fact icon="calendar-outline">{format.when(event)}</Fact>
-        <ClashMark clash={clash} />
+        {clash && <ClashMark clash={clash} />}
         <Fact icon="account-group-outline">{guests}</Fact>
         {request.open && <Fact icon="map-marker-distance">{distance}</Fact>}
         {!event.exactPlace && (

@@ -51,7 +51,7 @@ export function QuickBidSheet({ request, clash, templates, onClose }: Props) {
       <Text weight="semibold">{event.title}</Text>
       {request.need.note ? <Text size="small">{request.need.note}</Text> : null}
       <Fact icon="calendar-outline">{format.when(event)}</Fact>
-      <ClashMark clash={clash} />
+      {clash && <ClashMark clash={clash} />}
       <Field label={t('requests.quick.template')}>
         <ChipGroup
           label={t('requests.quick.template')}
