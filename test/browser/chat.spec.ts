@@ -17,6 +17,16 @@ async function write(phone, text) {
   await phone.tap('Send');
 }
 
+async function scrollToFirstMenuIdea(phone) {
+  await expect(async () => {
+    await phone
+      .text(/^Menu idea/)
+      .last()
+      .scrollIntoViewIfNeeded();
+    expect(await phone.text(/^Menu idea 1$/).count()).toBe(1);
+  }).toPass({ intervals: [100] });
+}
+
 test('both sides chat live, and a message written offline survives a restart and arrives once', async ({
   market,
   phoneOf,
@@ -73,6 +83,27 @@ test('both sides chat live, and a message written offline survives a restart and
   await expect(olive.page).toHaveURL(`/bookings/${bid.id}`);
 });
 
+test('the newest message stays when older ones load from the cache offline', async ({
+  market,
+  phoneOf,
+}) => {
+  const { organizer, provider, say } = await openBid(market);
+  for (let index = 1; index <= 22; index++) await say(provider, `Menu idea ${index}`);
+  const phone = await phoneOf(organizer);
+  await phone.tab('Messages');
+  await phone.card('Menu idea 22').click();
+  await scrollToFirstMenuIdea(phone);
+  await phone.back();
+  await say(provider, 'The gate code is 4711');
+  await phone.card('The gate code is 4711').click();
+  await phone.button(/^Fig & Thyme, .*The gate code/).waitFor();
+
+  await phone.setOffline(true);
+  await scrollToFirstMenuIdea(phone);
+
+  await expect(phone.button(/^Fig & Thyme, .*The gate code/)).toBeVisible();
+});
+
 test('older messages load on scrolling, one can be reported, and a refused one keeps a retry', async ({
   market,
   phoneOf,
@@ -88,13 +119,7 @@ test('older messages load on scrolling, one can be reported, and a refused one k
   await phone.card('skip the <b>deposit</b> {{count}}').click();
   await phone.sees('Today');
   await phone.lacks(/^Menu idea 1$/);
-  await expect(async () => {
-    await phone
-      .text(/^Menu idea/)
-      .last()
-      .scrollIntoViewIfNeeded();
-    expect(await phone.text(/^Menu idea 1$/).count()).toBe(1);
-  }).toPass({ intervals: [100] });
+  await scrollToFirstMenuIdea(phone);
 
   await phone.tap(/^Fig & Thyme, .*Pay me in cash/);
   await phone.tap('Report this message');

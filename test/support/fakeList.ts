@@ -7,6 +7,7 @@ const compareRows = (a, b) => a.rank - b.rank || a.id - b.id;
  * SDK, it calls each listener in a timer of its own. A new listener waits for `answerListeners`.
  */
 export class FakeList {
+  key = 'list';
   /** The rows in the first answers of all listeners. */
   readCount = 0;
   listeners = new Set();
@@ -20,7 +21,7 @@ export class FakeList {
     return this.#queryRange({}).map(({ row }) => row);
   }
 
-  first = count => ({ key: `list:${count}` });
+  first = count => ({ key: `${this.key}:${count}` });
 
   createRangeWatcher = () => (range, onData, onError) => {
     const listener = { range, onData, onError };

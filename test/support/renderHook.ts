@@ -20,5 +20,6 @@ export function renderHook(useHook, initialArgument) {
   return {
     getResult: () => results.at(-1),
     rerender: argument => act(() => renderer.update(createElement(Probe, { argument }))),
+    unmount: () => act(() => renderer.unmount()),
   };
 }
