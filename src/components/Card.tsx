@@ -16,7 +16,7 @@ export function Card({ title, aside, children, style, ...props }: CardProps) {
   return (
     <View {...props} style={[useStyles().card, style]}>
       {title !== undefined && (
-        <Row spread wrap>
+        <Row spread>
           <Text role="heading" aria-level={2} size="heading">
             {title}
           </Text>

@@ -1,5 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { themedStyles } from '../theme/scheme';
+import { SPREAD_ROW } from '../theme/styles';
 import { SPACE } from '../theme/tokens';
 
 interface Props extends ViewProps {
@@ -22,7 +23,7 @@ export function Column({
 
 interface RowProps extends Props {
   wrap?: boolean;
-  /** Pushes the children to the two ends. */
+  /** Pushes the children to the two ends, and wraps them if they do not fit. */
   spread?: boolean;
   /** Aligns the children's tops rather than their middles. */
   top?: boolean;
@@ -33,11 +34,10 @@ export function Row({ gap = 's', fill, wrap, spread, top, style, ...props }: Row
     <View
       {...props}
       style={[
-        styles.row,
+        spread ? SPREAD_ROW : styles.row,
         gaps[gap],
         fill && styles.fill,
         wrap && styles.wrap,
-        spread && styles.spread,
         top && styles.top,
         style,
       ]}
@@ -63,7 +63,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   centred: { alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
-  spread: { justifyContent: 'space-between' },
   top: { alignItems: 'flex-start' },
 });
 

@@ -51,7 +51,7 @@ export const getDiscStyle = memoizeStyle((size: number, backgroundColor: string)
 export const FILL_ROW = { flex: 1, minWidth: 0 };
 
 export const { SPREAD_ROW } = StyleSheet.create({
-  /** A row with its children at the two ends. They wrap if they do not fit. */
+  /** The style of `<Row spread>`. List rows put it on a `View`, which mounts faster. */
   SPREAD_ROW: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -21,7 +21,7 @@ export function StatusCard({ booking }: { booking: Booking }) {
         <Text role="heading" aria-level={2} size="title">
           {engagement.event.title}
         </Text>
-        <Row spread wrap>
+        <Row spread>
           <Text colour="quiet">{t(`common.categories.${engagement.category}`)}</Text>
           <StatusPill status={engagement.status} />
         </Row>

@@ -73,7 +73,7 @@ function CaptionInList({ status, at, state, icon, tone }: Step) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Row accessible role="listitem" spread wrap>
+    <Row accessible role="listitem" spread>
       <Row>
         <Icon name={icon} size={16} colour={at ? tone : 'quiet'} />
         <Text size="small" weight="semibold" colour={at ? 'text' : 'quiet'}>

@@ -32,7 +32,7 @@ export const OfferCard = memo(function OfferCard({ compared, onCompare, ...offer
         <Rating of={bid.provider} />
         {bid.provider.phoneVerified && <PhoneVerifiedMark />}
       </PersonLink>
-      <Row spread wrap>
+      <Row spread>
         <Price amount={bid.price} currency={bid.currency} />
         {open && need.bidCount > 1 && (
           <Tick ticked={compared} onPress={() => onCompare(bid.id)}>

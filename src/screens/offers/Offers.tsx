@@ -62,7 +62,7 @@ function OfferList({ need }: { need: PublishedNeed }) {
           <Column>
             <NeedSummary need={need} />
             {need.bidCount > 1 && (
-              <Row spread wrap gap="none">
+              <Row spread gap="none">
                 <Caption>{t('offers.count', { count: need.bidCount })}</Caption>
                 <ChipGroup<OfferOrder>
                   label={t('offers.sortBy')}

@@ -34,7 +34,7 @@ export function MoneyLine({ label, money, state, note }: Props) {
   const format = useFormat();
   return (
     <Column gap="xs">
-      <Row spread wrap>
+      <Row spread>
         <Column gap="none" style={styles.figure}>
           <Text size="small" colour="quiet">
             {label}

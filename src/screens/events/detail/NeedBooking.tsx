@@ -17,7 +17,7 @@ export function NeedBooking({ engagement }: { engagement: Engagement }) {
   const due = dueOn(engagement, Date.now());
   return (
     <>
-      <Row spread wrap>
+      <Row spread>
         <Text weight="medium">{format.name(provider)}</Text>
         <Text size="heading" weight="bold">
           {format.money(price, currency)}

@@ -41,7 +41,7 @@ export const PickRow = memo(function PickRow({ bid, need, ticked, obstacle, onTo
           <Text weight="medium" numberOfLines={2}>
             {format.name(bid.provider)}
           </Text>
-          <Row spread wrap gap="xs">
+          <Row spread gap="xs">
             <Rating of={bid.provider} />
             <Text weight="bold">{format.money(bid.price, bid.currency)}</Text>
           </Row>

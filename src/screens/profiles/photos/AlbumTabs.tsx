@@ -35,7 +35,7 @@ export function AlbumTabs({ mine, albums, album, photos, openAlbum }: PortfolioS
   } as const;
   return (
     <Column gap="xs">
-      <Row spread wrap>
+      <Row spread>
         <Text role="heading" aria-level={2} size="heading">
           {t('profiles.photos.title')}
         </Text>
