@@ -2,8 +2,13 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { t } from 'i18next';
 import { speak } from '.';
+import { LANGUAGES } from '../../domain/model/people';
 import { en } from './locales/en';
 import { es } from './locales/es';
+import { getTranslator } from './translator';
+
+const PLURAL_SUFFIX = /_(one|other|zero)$/;
+const NAMES_WITH_SYNTAX = ['=1+1', '<b>Gala</b>', '{{count}}', '$t(common.retry)', '$& a;b\nc'];
 
 const flat = (texts, prefix = '') =>
   Object.entries(texts).flatMap(([key, text]) =>
@@ -40,15 +45,36 @@ test('every key is used', () => {
         .every(word => words.has(word)),
     );
   const keys = flat(en).map(([key]) =>
-    key.replace(/_(one|other|zero)$/, '').replace(/^\w+\.refusals\./, 'refusals.'),
+    key.replace(PLURAL_SUFFIX, '').replace(/^\w+\.refusals\./, 'refusals.'),
   );
   expect(keys.filter(key => !isUsed(key) && !isUsed(`${key}_one`))).toEqual([]);
 });
 
-test.each(['=1+1', '<b>Gala</b>', '{{count}}', '$t(common.retry)', '$& a;b\nc'])(
-  'a name such as %j stays plain text in a sentence',
-  label => {
+test.each(NAMES_WITH_SYNTAX)('a name such as %j stays plain text in a sentence', label => {
+  speak('en');
+  expect(t('common.dateOf', { label, count: 3 })).toBe(`${label}, date`);
+});
+
+describe('getTranslator', () => {
+  /** A value for each placeholder of `text`. */
+  const createValues = (text, count) => ({
+    ...Object.fromEntries([...text.matchAll(/{{(\w+)/g)].map(([, name]) => [name, `<${name}>`])),
+    count,
+  });
+
+  test.each(LANGUAGES)('agrees with i18next on every text and plural form in %s', language => {
+    speak(language);
+    const calls = flat(en).flatMap(([key, text]) =>
+      [2, 1, 0].map(count => [key.replace(PLURAL_SUFFIX, ''), createValues(text, count)]),
+    );
+
+    const texts = calls.map(([key, values]) => getTranslator(language)(key, values));
+
+    expect(texts).toEqual(calls.map(([key, values]) => t(key, values)));
+  });
+
+  test.each(NAMES_WITH_SYNTAX)('keeps the value %j as plain text', label => {
     speak('en');
-    expect(t('common.dateOf', { label, count: 3 })).toBe(`${label}, date`);
-  },
-);
+    expect(getTranslator('en')('common.dateOf', { label, count: 3 })).toBe(`${label}, date`);
+  });
+});
