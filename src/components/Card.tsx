@@ -100,7 +100,7 @@ export function ListCard({
   );
 }
 
-const createCardStyle = (palette: Palette, gap: number) => ({
+export const createCardStyle = (palette: Palette, gap: number) => ({
   backgroundColor: palette.card,
   borderRadius: RADIUS.card,
   padding: SPACE.l,

@@ -39,10 +39,9 @@ export function IconDisc({
   size?: number;
   tone?: Tone;
 }) {
+  const color = usePalette()[tone];
   return (
-    <View style={getDiscStyle(size, tintOf(usePalette()[tone]))}>
-      <Icon name={name} size={size / 2} colour={tone} />
-    </View>
+    <View style={getDiscStyle(size, tintOf(color))}>{renderGlyph(name, color, size / 2)}</View>
   );
 }
 

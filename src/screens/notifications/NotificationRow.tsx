@@ -1,15 +1,14 @@
 import { memo } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import type { Notification, NotificationType } from '../../../domain/model/notifications';
-import { Card } from '../../components/Card';
+import { createCardStyle } from '../../components/Card';
 import { IconDisc } from '../../components/Icon';
-import { Column, Row } from '../../components/Layout';
 import { useFormat } from '../../hooks/useFormat';
 import { useTranslator } from '../../hooks/useTranslator';
 import { themedStyles } from '../../theme/scheme';
 import { createTextStyle } from '../../theme/styles';
 import type { IconName } from '../../theme/symbols';
-import { PRESSED, type Tone } from '../../theme/tokens';
+import { PRESSED, SPACE, type Tone } from '../../theme/tokens';
 import { sentenceOf } from './wording';
 
 const LOOKS: Record<NotificationType, [IconName, Tone]> = {
@@ -64,28 +63,26 @@ export const NotificationRow = memo(function NotificationRow({ notification, age
     <Pressable
       role="button"
       onPress={() => onOpen(notification)}
-      style={({ pressed }) => pressed && PRESSED}
+      style={({ pressed }) => [styles.card, pressed && PRESSED]}
     >
-      <Card>
-        <Row gap="m" top>
-          <IconDisc name={icon} tone={tone} />
-          <Column gap="xs" fill>
-            <Text style={read ? styles.readSentence : styles.unreadSentence}>
-              {sentenceOf(notification, format)}
-            </Text>
-            <Text style={styles.subject}>
-              {category ? `${eventTitle} · ${t(`common.categories.${category}`)}` : eventTitle}
-            </Text>
-            <Text style={styles.age}>{age}</Text>
-          </Column>
-          {!read && <View role="img" aria-label={t('notifications.unread')} style={styles.dot} />}
-        </Row>
-      </Card>
+      <IconDisc name={icon} tone={tone} />
+      <View style={styles.texts}>
+        <Text style={read ? styles.readSentence : styles.unreadSentence}>
+          {sentenceOf(notification, format)}
+        </Text>
+        <Text style={styles.subject}>
+          {category ? `${eventTitle} · ${t(`common.categories.${category}`)}` : eventTitle}
+        </Text>
+        <Text style={styles.age}>{age}</Text>
+      </View>
+      {!read && <View role="img" aria-label={t('notifications.unread')} style={styles.dot} />}
     </Pressable>
   );
 });
 
 const useStyles = themedStyles(palette => ({
+  card: { ...createCardStyle(palette, SPACE.m), flexDirection: 'row', alignItems: 'flex-start' },
+  texts: { flex: 1, gap: SPACE.xs },
   readSentence: createTextStyle(palette.text, 'body'),
   unreadSentence: createTextStyle(palette.text, 'body', 'semibold'),
   subject: createTextStyle(palette.quiet, 'small'),
