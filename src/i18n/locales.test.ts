@@ -73,6 +73,11 @@ describe('getTranslator', () => {
     expect(texts).toEqual(calls.map(([key, values]) => t(key, values)));
   });
 
+  test('shows no placeholder for an undefined value', () => {
+    speak('en');
+    expect(getTranslator('en')('common.dateOf', { label: undefined })).toBe(', date');
+  });
+
   test.each(NAMES_WITH_SYNTAX)('keeps the value %j as plain text', label => {
     speak('en');
     expect(getTranslator('en')('common.dateOf', { label, count: 3 })).toBe(`${label}, date`);

@@ -19,10 +19,11 @@ function createTranslator(language: Language): TFunction {
     return templates.get(cacheKey)!;
   }
 
-  function translateKey(key: TextKey, values?: { count?: number }): string {
-    const template = getTemplate(key, values?.count);
+  function translateKey(key: TextKey, values?: Record<string, unknown>): string {
+    const template = getTemplate(key, values?.count as number | undefined);
     if (!values) return template;
-    return i18next.services.interpolator.interpolate(template, values, language, {});
+    // `t` also passes `values` as the options, which makes an undefined value an empty string.
+    return i18next.services.interpolator.interpolate(template, values, language, values);
   }
 
   return translateKey as TFunction;
