@@ -16,6 +16,7 @@ jest.mock('../store/network', () => ({ useOnline: jest.fn() }));
 const PAGE_SIZE = 3;
 
 const createList = ids => new FakeList(ids.map(id => ({ id, rank: id })));
+const insertRows = (list, ids) => ids.forEach(id => list.setRow({ id, rank: id }));
 
 /** Mounts `usePaged` on `list`. A listener gets no answer until `receiveAnswers` is called. */
 function mountList(list, { isOnline = true } = {}) {
@@ -55,13 +56,29 @@ test('loadMore doubles the rows', () => {
 test('a row that arrives after loadMore is in the first page when reopened offline', () => {
   const list = createList(range(10, 20));
   const firstVisit = loadTwoPages(list);
-  list.setRow({ id: 9, rank: 9 });
+  insertRows(list, [9]);
   firstVisit.receiveAnswers();
   firstVisit.unmount();
 
   const secondVisit = mountList(list, { isOnline: false });
 
   expect(secondVisit.getIds()).toEqual([9, 10, 11]);
+});
+
+test('every loaded row is reachable offline after a page of new rows arrived', () => {
+  const list = createList(range(10, 30));
+  const firstVisit = loadTwoPages(list);
+  firstVisit.loadMore();
+  firstVisit.receiveAnswers();
+  insertRows(list, [7, 8, 9]);
+  firstVisit.receiveAnswers();
+  firstVisit.unmount();
+
+  const secondVisit = mountList(list, { isOnline: false });
+  secondVisit.loadMore();
+  secondVisit.loadMore();
+
+  expect(secondVisit.getIds()).toEqual(range(7, 19));
 });
 
 test('returning to a list reads only its first page', () => {
@@ -88,10 +105,8 @@ describe('while a second page that an earlier visit cached is loading', () => {
     return paged;
   }
 
-  const insertRows = ids => list => ids.forEach(id => list.setRow({ id, rank: id }));
-
   test('a new row stays, followed by the cached rows', () => {
-    const paged = requestSecondPageAgain(range(10, 20), insertRows([9]));
+    const paged = requestSecondPageAgain(range(10, 20), list => insertRows(list, [9]));
 
     expect(paged.getIds()).toEqual([9, 10, 11, 12, 13, 14, 15]);
   });
@@ -108,20 +123,28 @@ describe('while a second page that an earlier visit cached is loading', () => {
     expect(paged.getIds()).toEqual([14, 10, 11, 12, 13, 15]);
   });
 
+  test('a row that moved to the end of the first page hides no other row', () => {
+    const paged = requestSecondPageAgain(range(10, 20), list =>
+      list.setRow({ id: 14, rank: 11.5 }),
+    );
+
+    expect(paged.getIds()).toEqual([10, 11, 14, 12, 13, 15]);
+  });
+
   test('cached rows are left out if rows before them may be missing', () => {
-    const paged = requestSecondPageAgain(range(10, 20), insertRows([6, 7, 8, 9]));
+    const paged = requestSecondPageAgain(range(10, 20), list => insertRows(list, [6, 7, 8, 9]));
 
     expect(paged.getIds()).toEqual([6, 7, 8]);
   });
 
   test('hasMore is false if the appended rows ended the list', () => {
-    const paged = requestSecondPageAgain(range(10, 15), insertRows([9]));
+    const paged = requestSecondPageAgain(range(10, 15), list => insertRows(list, [9]));
 
     expect(paged.getResult().hasMore).toBe(false);
   });
 
   test('hasMore is true if the rows that ended the list are left out', () => {
-    const paged = requestSecondPageAgain(range(10, 15), insertRows([6, 7, 8, 9]));
+    const paged = requestSecondPageAgain(range(10, 15), list => insertRows(list, [6, 7, 8, 9]));
 
     expect(paged.getResult().hasMore).toBe(true);
   });

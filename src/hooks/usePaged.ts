@@ -1,7 +1,6 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ListWindow } from '../services/api/listWindow';
 import type { ListSource } from '../services/api/sources';
-import { writeCache } from '../services/storage/cache';
 import { useLive, type Live } from './useLive';
 
 const PAGE_SIZE = 20;
@@ -25,10 +24,12 @@ interface PageRequest<Row> {
  * the last of `rows`, because there may be a gap between the two.
  */
 function appendCachedRows<Row extends { id: string }>(rows: Row[], cachedRows: Row[] = []) {
-  const boundaryIndex = cachedRows.findIndex(({ id }) => id === rows.at(-1)?.id);
-  if (boundaryIndex === -1) return undefined;
+  if (!cachedRows.some(({ id }) => id === rows.at(-1)?.id)) return undefined;
   const ids = new Set(rows.map(({ id }) => id));
-  return [...rows, ...cachedRows.slice(boundaryIndex + 1).filter(({ id }) => !ids.has(id))];
+  const isInRows = ({ id }: Row) => ids.has(id);
+  // A cached row before this index that is not in `rows` has been deleted or has moved.
+  const lastSharedIndex = cachedRows.slice(0, rows.length).findLastIndex(isInRows);
+  return [...rows, ...cachedRows.slice(lastSharedIndex + 1).filter(row => !isInRows(row))];
 }
 
 /**
@@ -51,12 +52,6 @@ export function usePaged<Row extends { id: string }>(
     () => (previousRows && !fresh ? appendCachedRows(previousRows, data) : data),
     [previousRows, fresh, data],
   );
-
-  // The next visit starts from the first page's cache entry, so that one is kept current.
-  useEffect(() => {
-    if (listWindow && rowCount > pageSize && fresh && data)
-      writeCache(listWindow.getSource(pageSize).key, data.slice(0, pageSize));
-  }, [listWindow, rowCount, pageSize, fresh, data]);
 
   const isWindowFull = data !== undefined && data.length >= rowCount;
   return {

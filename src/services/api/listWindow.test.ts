@@ -4,6 +4,7 @@ import { FakeList } from '../../../test/support/fakeList';
 import { ListWindow } from './listWindow';
 
 jest.useFakeTimers();
+jest.mock('../storage/cache', () => ({ writeCache: jest.fn() }));
 
 const PAGE_SIZE = 3;
 

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+import { writeCache } from '../storage/cache';
 import type { Entry, ListSource, Range, Source, WatchRange } from './sources';
 
 interface Page<Row> {
@@ -21,6 +23,8 @@ interface Subscriber<Row> {
  */
 export class ListWindow<Row> {
   private pages: Page<Row>[] = [];
+  private requestedRowCounts = new Set<number>();
+  private reportedRows?: Row[];
   private watchRange?: WatchRange<Row>;
   private subscriber?: Subscriber<Row>;
   private updateTimer?: ReturnType<typeof setTimeout>;
@@ -32,6 +36,7 @@ export class ListWindow<Row> {
 
   /** The first `rowCount` rows. Only one source of a window may be watched at a time. */
   getSource(rowCount: number): Source<Row[]> {
+    this.requestedRowCounts.add(rowCount);
     return {
       key: this.list.first(rowCount).key,
       watch: (onData, onError) => {
@@ -72,7 +77,19 @@ export class ListWindow<Row> {
       const limit = Math.max(rowCount - entries.length, this.minPageSize);
       this.pages.push(this.openPage({ startAfter: entries.at(-1), limit }));
     } else {
-      onData(entries.slice(0, rowCount).map(({ row }) => row));
+      const rows = entries.slice(0, rowCount).map(({ row }) => row);
+      this.updateSmallerCacheEntries(rows, rowCount);
+      this.reportedRows = rows;
+      onData(rows);
+    }
+  }
+
+  /** The subscriber caches only `rowCount`, and the next visit reads the smaller entries first. */
+  private updateSmallerCacheEntries(rows: Row[], rowCount: number) {
+    for (const count of this.requestedRowCounts) {
+      const firstRows = rows.slice(0, count);
+      if (count < rowCount && !isEqual(firstRows, this.reportedRows?.slice(0, count)))
+        writeCache(this.list.first(count).key, firstRows);
     }
   }
 
