@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
 import type { Person } from '../../domain/model/people';
 import { useFormat } from '../hooks/useFormat';
 import { useTranslator } from '../hooks/useTranslator';
-import { PRESSED } from '../theme/tokens';
+import { usePalette } from '../theme/scheme';
+import { getTextStyle } from '../theme/styles';
+import { PRESSED, SPACE } from '../theme/tokens';
 import { Avatar } from './Avatar';
-import { Icon } from './Icon';
-import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { renderGlyph } from './Icon';
 
 /** A person's avatar and name, leading to their profile. Children go under the name. */
 export function PersonLink({
@@ -23,15 +23,16 @@ export function PersonLink({
   const t = useTranslator();
   const navigation = useNavigation();
   const format = useFormat();
+  const palette = usePalette();
   const row = (
-    <Row gap="m">
+    <View style={styles.row}>
       <Avatar person={person} size={size} />
-      <Column gap="none" fill>
-        <Text weight="semibold">{format.name(person)}</Text>
+      <View style={styles.details}>
+        <Text style={getTextStyle(palette.text, 'body', 'semibold')}>{format.name(person)}</Text>
         {children}
-      </Column>
-      {!person.deleted && <Icon name="chevron-right" size={24} />}
-    </Row>
+      </View>
+      {!person.deleted && renderGlyph('chevron-right', palette.quiet, 24)}
+    </View>
   );
   if (person.deleted) return row;
   return (
@@ -45,3 +46,8 @@ export function PersonLink({
     </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  details: { flex: 1 },
+});

@@ -1,9 +1,11 @@
+import { StyleSheet, Text, View } from 'react-native';
 import type { Reputation } from '../../domain/model/people';
 import { useFormat } from '../hooks/useFormat';
 import { useTranslator } from '../hooks/useTranslator';
-import { Icon } from './Icon';
-import { Row } from './Layout';
-import { Text } from './Text';
+import { usePalette } from '../theme/scheme';
+import { getTextStyle } from '../theme/styles';
+import { SPACE } from '../theme/tokens';
+import { renderGlyph } from './Icon';
 
 /** A mean rating with its number of reviews, or "New" before the first. */
 export function Rating({
@@ -13,18 +15,23 @@ export function Rating({
 }) {
   const t = useTranslator();
   const format = useFormat();
+  const palette = usePalette();
   const rated = ratingCount > 0;
   return (
-    <Row gap="xs" wrap>
-      <Icon name={rated ? 'star' : 'star-outline'} size={16} colour={rated ? 'warning' : 'quiet'} />
-      <Text size="small" weight="semibold">
+    <View style={styles.row}>
+      {renderGlyph(rated ? 'star' : 'star-outline', rated ? palette.warning : palette.quiet, 16)}
+      <Text style={getTextStyle(palette.text, 'small', 'semibold')}>
         {rated ? format.rating(ratingAvg) : t('common.unrated')}
       </Text>
       {rated && (
-        <Text size="small" colour="quiet">
+        <Text style={getTextStyle(palette.quiet, 'small')}>
           {t('common.reviewCount', { count: ratingCount })}
         </Text>
       )}
-    </Row>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.xs },
+});

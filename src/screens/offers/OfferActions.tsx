@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import type { Bid } from '../../../domain/model/bids';
 import type { PublishedNeed } from '../../../domain/model/events';
 import { isOutdated } from '../../../domain/offers';
 import { Button } from '../../components/Button';
-import { Column, Row } from '../../components/Layout';
 import { useTranslator } from '../../hooks/useTranslator';
+import { SPACE } from '../../theme/tokens';
 
 export interface Answer {
   kind: 'accept' | 'counter' | 'decline';
@@ -39,13 +40,13 @@ export function OfferActions(offer: OfferProps) {
   const navigation = useNavigation();
   const { bid, open, onAnswer } = offer;
   return (
-    <Column gap="xs">
+    <View style={styles.rows}>
       {open && (
-        <Row>
+        <View style={styles.row}>
           <AcceptButton {...offer} />
-        </Row>
+        </View>
       )}
-      <Row wrap gap="none">
+      <View style={styles.row}>
         {bid.status === 'accepted' && (
           <Button
             compact
@@ -77,7 +78,12 @@ export function OfferActions(offer: OfferProps) {
             />
           </>
         )}
-      </Row>
-    </Column>
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  rows: { gap: SPACE.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+});

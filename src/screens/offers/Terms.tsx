@@ -8,7 +8,7 @@ import { PRESSED } from '../../theme/tokens';
 export function Terms({ terms, length = 140 }: { terms: string; length?: number }) {
   const t = useTranslator();
   const [unfolded, setUnfolded] = useState(false);
-  const opening = [...terms].slice(0, length).join('');
+  const opening = terms.length <= length ? terms : [...terms].slice(0, length).join('');
   if (opening === terms) {
     return (
       <Text size="small" colour={terms ? 'text' : 'quiet'}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { Icon } from '../../components/Icon';
+import { renderGlyph } from '../../components/Icon';
+import { usePalette } from '../../theme/scheme';
 import { PRESSED, SPACE, TOUCH_TARGET } from '../../theme/tokens';
 
 interface Props {
@@ -12,6 +13,7 @@ interface Props {
 
 /** A check box with whatever it chooses beside it. */
 export function Tick({ ticked, disabled, onPress, children }: Props) {
+  const color = usePalette()[ticked ? 'primary' : 'quiet'];
   const blank = disabled ? 'minus-box-outline' : 'checkbox-blank-outline';
   return (
     <Pressable
@@ -21,11 +23,7 @@ export function Tick({ ticked, disabled, onPress, children }: Props) {
       onPress={() => onPress()}
       style={({ pressed }) => [styles.tick, pressed && PRESSED]}
     >
-      <Icon
-        name={ticked ? 'checkbox-marked' : blank}
-        size={24}
-        colour={ticked ? 'primary' : 'quiet'}
-      />
+      {renderGlyph(ticked ? 'checkbox-marked' : blank, color, 24)}
       {children}
     </Pressable>
   );
