@@ -10,7 +10,7 @@ import { Market } from '../support/market';
 
 // These modules import native code, and no query depends on them.
 jest.mock('../../src/services/api/call', () => ({ caller: jest.fn() }));
-jest.mock('../../src/services/storage/cache', () => ({}));
+jest.mock('../../src/services/storage/cache', () => ({ writeCache: jest.fn() }));
 
 const PAGE_SIZE = 3;
 const INITIAL_IDS = 'lkjihgfed';
